@@ -1,0 +1,89 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
+
+/** Forbids imports from dev/, test/ and the given src/ directories. */
+function restrictImports(files, forbiddenDirectories) {
+  const directories = ['dev', 'test', ...forbiddenDirectories].join('|');
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import lucide-react-native/icons/<name> (2.3 MB less).',
+            },
+          ],
+          patterns: [
+            {
+              regex: `^(\\.\\./)*(${directories})(/|$)`,
+              message:
+                'Imports point one way: scenes, features, data, then services and domain.',
+            },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+const missingInHermes = 'Hermes does not implement this API.';
+
+module.exports = [
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      'server/',
+      'build/',
+      '.cache/',
+      '**/*.generated.ts',
+    ],
+  },
+  // The Flow plugin does not support ESLint 9, and the project has no Flow code.
+  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  {
+    files: ['**/*.ts', '**/*.tsx', '**/*.mts'],
+    languageOptions: {parser: typescriptEslint.parser},
+    plugins: {typescript: typescriptEslint.plugin},
+    rules: {
+      'typescript/no-explicit-any': 'error',
+      'typescript/consistent-type-imports': 'error',
+      'no-void': ['error', {allowAsStatement: true}],
+    },
+  },
+  {
+    files: ['src/**', 'App.tsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {name: 'structuredClone', message: missingInHermes},
+        {name: 'TextDecoder', message: missingInHermes},
+      ],
+      'no-restricted-properties': [
+        'error',
+        {property: 'toSorted', message: missingInHermes},
+        {object: 'Object', property: 'groupBy', message: missingInHermes},
+        {object: 'Map', property: 'groupBy', message: missingInHermes},
+      ],
+    },
+  },
+  restrictImports(['src/**', 'App.tsx', 'index.js', 'watch/**'], []),
+  restrictImports(['src/features/**', 'src/components/**'], ['scenes']),
+  restrictImports(['src/data/**'], ['scenes', 'features', 'components']),
+  restrictImports(
+    ['src/services/**'],
+    ['scenes', 'features', 'components', 'data'],
+  ),
+  restrictImports(
+    ['src/domain/**'],
+    ['scenes', 'features', 'components', 'data', 'services', 'i18n', 'utils'],
+  ),
+];
