@@ -1,0 +1,22 @@
+export const common = {
+  appName: 'Two Down',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Try again',
+  loading: 'Loading',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  justNow: 'just now',
+  minutesAgo: '%{count} min ago',
+  hoursAgo: '%{count} h ago',
+  increase: 'Increase %{label}',
+  decrease: 'Decrease %{label}',
+  crashTitle: 'That one went out of bounds',
+  crashMessage:
+    'Something went wrong on this screen. Your rounds are saved on this phone.',
+  crashAction: 'Back to Home',
+};

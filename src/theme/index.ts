@@ -1,0 +1,4 @@
+export * from './createStyles';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './tones';
