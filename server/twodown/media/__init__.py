@@ -1,0 +1,1 @@
+"""Untrusted video input, shared by Moments and live video."""
