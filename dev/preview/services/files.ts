@@ -21,7 +21,6 @@ export const previewFileService: FileService = {
     const handle = await directory.getFileHandle(name, {create: true});
     const blob = await readBlob(temporaryUri);
     await blob.stream().pipeTo(await handle.createWritable());
-    durableFileUris.set(name, temporaryUri);
   },
 
   async getDurableFileUri(name) {

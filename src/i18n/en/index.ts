@@ -1,3 +1,4 @@
+import {camera} from './camera';
 import {chat} from './chat';
 import {common} from './common';
 import {duels} from './duels';
@@ -18,6 +19,7 @@ import {sync} from './sync';
 import {watch} from './watch';
 
 export const en = {
+  camera,
   chat,
   common,
   duels,
