@@ -1,0 +1,29 @@
+export {getRunningMargins} from './bets';
+export {getOutcome} from './betTree';
+export {compareResults, type ResultChange} from './compareResults';
+export {canPlayDuel, DUEL_FORMATS, getDuelSideSize} from './duelFormats';
+export {evaluateDuel, evaluateRound} from './evaluate';
+export {
+  getPlayOrder,
+  getUnscoredRanges,
+  HOLE_COUNT,
+  type HoleRange,
+  isHoleInSegment,
+  isScoreEntered,
+  SEGMENTS,
+} from './holes';
+export {
+  getAvailablePresses,
+  getCancellablePresses,
+  MAX_MANUAL_PRESSES,
+} from './manualPresses';
+export {
+  getBetNetCents,
+  getCentsPerBet,
+  getPaidOutcome,
+  type Settlement,
+  settleMatch,
+} from './money';
+export {allocateStrokes, getCourseStrokes, getStrokesReceived} from './strokes';
+export type * from './types';
+export {getWorstCaseStakeCount} from './worstCase';
