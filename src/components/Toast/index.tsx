@@ -38,7 +38,9 @@ export function ToastHost() {
 
   useEffect(() => {
     listeners.add(setToast);
-    return () => void listeners.delete(setToast);
+    return () => {
+      listeners.delete(setToast);
+    };
   }, []);
 
   useEffect(() => {

@@ -1,0 +1,3 @@
+export function ChatTab(_props: {roundId: string; isActive: boolean}) {
+  return null;
+}

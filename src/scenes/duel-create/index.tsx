@@ -1,0 +1,5 @@
+import type {SceneProps} from 'scenes/routes';
+
+export function DuelCreateScene(_props: SceneProps<'DuelCreate'>) {
+  return null;
+}

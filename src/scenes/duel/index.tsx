@@ -1,0 +1,3 @@
+export function DuelTab(_props: {roundId: string; isActive: boolean}) {
+  return null;
+}

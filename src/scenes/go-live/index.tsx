@@ -1,0 +1,5 @@
+import type {SceneProps} from 'scenes/routes';
+
+export function GoLiveScene(_props: SceneProps<'GoLive'>) {
+  return null;
+}

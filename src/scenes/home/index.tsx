@@ -1,0 +1,5 @@
+import type {SceneProps} from 'scenes/routes';
+
+export function HomeScene(_props: SceneProps<'Home'>) {
+  return null;
+}

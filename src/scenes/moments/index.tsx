@@ -1,0 +1,3 @@
+export function MomentsTab(_props: {roundId: string; isActive: boolean}) {
+  return null;
+}

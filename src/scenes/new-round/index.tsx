@@ -1,0 +1,5 @@
+import type {SceneProps} from 'scenes/routes';
+
+export function NewRoundScene(_props: SceneProps<'NewRound'>) {
+  return null;
+}

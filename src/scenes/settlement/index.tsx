@@ -1,0 +1,5 @@
+import type {SceneProps} from 'scenes/routes';
+
+export function SettlementScene(_props: SceneProps<'Settlement'>) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StreamTab(_props: {roundId: string; isActive: boolean}) {
+  return null;
+}

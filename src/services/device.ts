@@ -1,0 +1,4 @@
+export interface DeviceService {
+  /** An id that survives a reinstall. The server stores only its hash. */
+  getUniqueId(): Promise<string>;
+}

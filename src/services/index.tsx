@@ -1,0 +1,32 @@
+import {createContext, useContext, type ReactNode} from 'react';
+
+import type {BillingService} from './billing';
+import type {CrashReporter} from './crashReporter';
+import type {DeviceService} from './device';
+import type {KeychainService} from './keychain';
+
+/** Everything that an entry point hands to the app. */
+export type Services = {
+  /** The API's origin, with no trailing slash. */
+  serverUrl: string;
+  billing: BillingService;
+  crashReporter: CrashReporter;
+  device: DeviceService;
+  keychain: KeychainService;
+};
+
+const ServicesContext = createContext<Services | null>(null);
+
+type Props = {services: Services; children: ReactNode};
+
+export function ServicesProvider({services, children}: Props) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside a ServicesProvider');
+  }
+  return services;
+}
