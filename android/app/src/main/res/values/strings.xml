@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TwoDown</string>
+    <string name="app_name">Two Down</string>
 </resources>
