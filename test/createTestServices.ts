@@ -1,6 +1,8 @@
 import type {Services} from 'services';
 
 import {createFakeBilling} from './fakeBilling';
+import {createFakeCamera} from './fakeCamera';
+import {createFakeFiles, createFakeTrimmer} from './fakeFiles';
 
 export function createTestServices(
   overrides: Partial<Services> = {},
@@ -9,8 +11,10 @@ export function createTestServices(
   return {
     serverUrl: 'https://twodown.test',
     billing: createFakeBilling(),
+    camera: createFakeCamera(),
     crashReporter: {recordError: jest.fn()},
     device: {getUniqueId: async () => 'test-unique-id'},
+    files: createFakeFiles(),
     keychain: {
       getToken: async () => storedToken,
       setToken: async token => {
@@ -20,6 +24,7 @@ export function createTestServices(
         storedToken = null;
       },
     },
+    trimmer: createFakeTrimmer(),
     ...overrides,
   };
 }

@@ -1,18 +1,27 @@
 import {createContext, useContext, type ReactNode} from 'react';
 
 import type {BillingService} from './billing';
+import type {CameraService} from './camera';
 import type {CrashReporter} from './crashReporter';
 import type {DeviceService} from './device';
+import type {FileService} from './files';
 import type {KeychainService} from './keychain';
+import type {PushService} from './push';
+import type {TrimmerService} from './trimmer';
 
 /** Everything that an entry point hands to the app. */
 export type Services = {
   /** The API's origin, with no trailing slash. */
   serverUrl: string;
   billing: BillingService;
+  camera: CameraService;
   crashReporter: CrashReporter;
   device: DeviceService;
+  files: FileService;
   keychain: KeychainService;
+  /** Absent in the release, which has no push vendor. */
+  push?: PushService;
+  trimmer: TrimmerService;
 };
 
 const ServicesContext = createContext<Services | null>(null);

@@ -1,0 +1,22 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(candidate => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+}
