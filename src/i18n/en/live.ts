@@ -1,1 +1,1 @@
-export const live = {};
+export const live = {badge: 'LIVE'};

@@ -1,0 +1,4 @@
+/** Resolves after `durationMs`. */
+export function delay(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
