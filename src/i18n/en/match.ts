@@ -1,1 +1,85 @@
-export const match = {};
+export const match = {
+  formats: {singles: 'Singles', fourball: '4-Ball'},
+  terms: '%{format} · %{stake} Nassau',
+  segments: {front: 'Front nine', back: 'Back nine', total: 'Total'},
+  shortSegments: {front: 'Front', back: 'Back', total: 'Total'},
+  even: 'Even',
+  moreNames: '%{name} +%{count}',
+
+  holes: {one: 'Hole %{ranges}', other: 'Holes %{ranges}'},
+  unscored: '%{holes} unscored',
+  holesWon: 'A won %{wonByA} · B won %{wonByB} · %{halved} halved',
+
+  status: {
+    pending: '–',
+    allSquare: 'AS',
+    up: '%{side} %{lead} UP',
+    closedEarly: '%{side} %{lead}&%{remaining}',
+  },
+  spokenStatus: {
+    pending: 'Not started',
+    allSquare: 'All square',
+    up: 'Side %{side} %{lead} up',
+    closedEarly: 'Side %{side} won %{lead} and %{remaining}',
+  },
+
+  bet: {
+    base: 'Base bet',
+    press: 'Press',
+    count: {one: '1 bet', other: '%{count} bets'},
+    auto: 'Auto',
+    manual: 'Manual',
+    openedDown: '%{openedBy} · %{side} was %{deficit} down after %{hole}',
+    openedLevel: '%{openedBy} · All square after %{hole}',
+    onBase: 'On the base bet',
+    onPress: 'On the press from %{hole}',
+    passedOver: 'Passed over after %{hole}: one auto-press a hole',
+    notStarted: 'Not started',
+    toPlay: '%{count} to play',
+    dormie: 'Dormie · %{count} to play',
+    closed: 'Closed',
+    halved: 'Halved',
+    void: 'Void',
+    paidAsItStood: 'Paid as it stood',
+    wonBy: '%{side} %{amount}',
+    pressAction: 'Press %{bet}',
+    cancelAction: 'Cancel %{bet}',
+  },
+
+  scoreboard: {
+    versus: 'VS',
+    notStarted: 'First tee',
+    thru: 'Thru %{count}',
+    final: 'Final',
+    spoken: '%{sideA} against %{sideB}. %{status}, %{progress}.',
+  },
+
+  card: {
+    par: 'Par',
+    index: 'Index',
+    match: 'Match',
+    totals: {front: 'OUT', back: 'IN'},
+    roundTotal: 'TOT',
+    pickedUp: 'X',
+    spokenCell: '%{name}, hole %{hole}',
+    spokenMatch: 'After hole %{hole}: %{status}',
+    spokenEmpty: 'no score',
+    spokenPickedUp: 'picked up',
+    spokenNet: 'net %{net}',
+    spokenWinner: 'won the hole',
+    strokes: {one: '1 stroke', other: '%{count} strokes'},
+  },
+
+  settlement: {
+    win: {one: '%{names} wins', other: '%{names} win'},
+    allSquare: 'All square',
+    nobodyPays: 'Nobody pays',
+    each: 'each',
+    whoPaysWhom: 'Who pays whom',
+    pays: '%{from} pays %{to} %{amount}',
+    earlyEnd: {
+      void: 'Ended early · unfinished bets are void',
+      pay: 'Ended early · unfinished bets paid as they stood',
+    },
+  },
+};
