@@ -13,6 +13,13 @@ export const CAMERA_FRAME_SIZES = {
   '720p': {width: 720, height: 1280},
 } as const satisfies Record<CameraResolution, {width: number; height: number}>;
 
+/** Bits per second. A phone's default for 720p is several times what a course's uplink carries. */
+export const CAMERA_BIT_RATES: Record<CameraResolution, number> = {
+  '360p': 600_000,
+  '480p': 1_200_000,
+  '720p': 2_500_000,
+};
+
 export interface CameraSettings {
   facing: 'back' | 'front';
   /** A muted recording has no audio track. */

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {
   areCameraSettingsEqual,
+  CAMERA_BIT_RATES,
   CAMERA_FRAME_SIZES,
   type CameraPermission,
   type CameraService,
@@ -108,7 +109,11 @@ async function openSession(
     },
 
     async startRecording(maxDurationSeconds) {
-      recording = await recordMediaStream(stream, maxDurationSeconds);
+      recording = await recordMediaStream(
+        stream,
+        maxDurationSeconds,
+        CAMERA_BIT_RATES[currentSettings.resolution],
+      );
       return recording;
     },
 

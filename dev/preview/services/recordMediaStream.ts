@@ -4,11 +4,13 @@ import type {RecordedClip, Recording} from 'services/camera';
 export async function recordMediaStream(
   stream: MediaStream,
   maxDurationSeconds: number,
+  videoBitsPerSecond?: number,
 ): Promise<Recording> {
   const codecs =
     stream.getAudioTracks().length > 0 ? 'avc1.42E01E,opus' : 'avc1.42E01E';
   const recorder = new MediaRecorder(stream, {
     mimeType: `video/mp4;codecs=${codecs}`,
+    videoBitsPerSecond,
   });
   const chunks: Blob[] = [];
   recorder.ondataavailable = event => chunks.push(event.data);

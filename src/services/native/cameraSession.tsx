@@ -9,6 +9,7 @@ import {
 
 import {
   areCameraSettingsEqual,
+  CAMERA_BIT_RATES,
   CAMERA_FRAME_SIZES,
   type CameraSession,
   type CameraSettings,
@@ -34,6 +35,7 @@ export async function openNativeCameraSession(
   ): Promise<CameraVideoOutput> {
     const output = VisionCamera.createVideoOutput({
       targetResolution: CAMERA_FRAME_SIZES[settings.resolution],
+      targetBitRate: CAMERA_BIT_RATES[settings.resolution],
       enableAudio: !settings.isMuted,
     });
     await session.configure([
