@@ -1,9 +1,21 @@
-/**
- * @format
- */
-
+// The release entry point. Debug builds load dev/index.ts.
+import {useState} from 'react';
 import {AppRegistry} from 'react-native';
-import App from './App';
+
+import {createNativeServices} from 'services/native';
+import {startCrashReporter} from 'services/native/crashReporter';
+
+import {App} from './App';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const crashReporter = startCrashReporter();
+
+/** The native projects pass the TWODOWN_SERVER_HOST build setting as `serverHost`. */
+function ReleaseApp({serverHost}) {
+  const [services] = useState(() =>
+    createNativeServices({serverUrl: `https://${serverHost}`, crashReporter}),
+  );
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

@@ -30,7 +30,7 @@ function parsePeriodDays(period: string | null): number | null {
   );
 }
 
-export function createBillingService(): BillingService {
+export function createNativeBillingService(): BillingService {
   const store = Platform.OS === 'ios' ? 'apple' : 'google';
 
   function toEntitlement(proof: string | null): StoreEntitlement | null {
