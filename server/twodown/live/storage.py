@@ -7,7 +7,6 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
-from typing import BinaryIO
 from uuid import uuid4
 
 LIVE_DIRECTORY_NAME = "live"
@@ -28,11 +27,11 @@ class StreamDirectory:
         self.playlist_path = self.path / "playlist.m3u8"
         self.state_path = self.path / "state.json"
 
-    def save_upload(self, sequence: int, recorded_at: datetime, content: BinaryIO) -> None:
-        self.path.mkdir(parents=True, exist_ok=True)
-        name = f"{sequence}_{round(recorded_at.timestamp() * 1000)}.upload"
-        with replace_atomically(self.path / name) as partial_path, partial_path.open("wb") as file:
-            shutil.copyfileobj(content, file)
+    def exists(self) -> bool:
+        return self.path.exists()
+
+    def get_upload_path(self, sequence: int, recorded_at: datetime) -> Path:
+        return self.path / f"{sequence}_{round(recorded_at.timestamp() * 1000)}.upload"
 
     def list_uploads(self) -> list[Upload]:
         """Return the pending uploads in sequence order."""
@@ -56,6 +55,7 @@ def list_room_names(media_directory: Path) -> list[str]:
 @contextmanager
 def replace_atomically(path: Path) -> Iterator[Path]:
     """Yield a temporary path that replaces `path` on success, so readers see no partial file."""
+    path.parent.mkdir(parents=True, exist_ok=True)
     partial_path = path.with_name(f"{uuid4().hex}.partial")
     try:
         yield partial_path

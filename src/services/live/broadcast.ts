@@ -60,8 +60,13 @@ export function startBroadcast(options: Options): Broadcast {
       options.onQuality('lost');
       return false;
     }
-    if (receipt.isEnded) {
+    if (receipt.status === 'sessionEnded') {
       options.onLost();
+      return true;
+    }
+    if (receipt.status === 'rejected') {
+      // A lower resolution may fit the server's size limit.
+      recordUploadTime(segment, Infinity);
       return true;
     }
     lastDeliveryTime = Date.now();

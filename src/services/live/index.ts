@@ -44,7 +44,10 @@ export interface LiveSegment {
 }
 
 export type SegmentReceipt =
-  {isEnded: true} | {isEnded: false; viewerCount: number};
+  | {status: 'accepted'; viewerCount: number}
+  /** The file is unreadable or too large, so sending it again cannot succeed. */
+  | {status: 'rejected'}
+  | {status: 'sessionEnded'};
 
 /** One session on the server. */
 export interface LiveConnection {

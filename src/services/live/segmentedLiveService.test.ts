@@ -7,6 +7,7 @@ import {
   type LiveSegment,
   type LiveState,
   type LiveUploader,
+  type SegmentReceipt,
 } from '.';
 import {createSegmentedLiveService} from './segmentedLiveService';
 
@@ -17,7 +18,7 @@ async function setUpService() {
   const camera = createFakeCamera();
   const server = {
     isReachable: true,
-    isEnded: false,
+    status: 'accepted' as SegmentReceipt['status'],
     uploadMs: 0,
     viewerCount: 0,
     sessionCount: 0,
@@ -45,9 +46,7 @@ async function setUpService() {
             void delay(server.uploadMs).then(resolve);
           });
           server.segments.push(segment);
-          return server.isEnded
-            ? {isEnded: true}
-            : {isEnded: false, viewerCount: server.viewerCount};
+          return {status: server.status, viewerCount: server.viewerCount};
         },
         async close() {
           assertReachable();
@@ -180,9 +179,18 @@ describe('while live', () => {
     expect(getSequences()).toEqual([0, 2]);
   });
 
+  it('does not send a rejected segment again', async () => {
+    const {server, getSequences} = await setUpLiveService();
+    server.status = 'rejected';
+
+    await advanceSeconds(8);
+
+    expect(getSequences()).toEqual([0, 1, 2]);
+  });
+
   it('ends when the server has ended the session', async () => {
     const {server, states} = await setUpLiveService();
-    server.isEnded = true;
+    server.status = 'sessionEnded';
 
     await advanceSeconds(4);
 
