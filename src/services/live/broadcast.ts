@@ -12,6 +12,7 @@ import {SEGMENT_DURATION_MS, startSegmentRecorder} from './segmentRecorder';
 import {createUploadQueue} from './uploadQueue';
 
 const LOST_TIMEOUT_MS = 3 * SEGMENT_DURATION_MS;
+const FAILURES_UNTIL_LOST = 2;
 const MIN_SEGMENT_DURATION_MS = 500;
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 
@@ -38,6 +39,7 @@ export function startBroadcast(options: Options): Broadcast {
   const {camera, connection} = options;
   let adaptation = INITIAL_ADAPTATION;
   let lastDeliveryTime = Date.now();
+  let failureCount = 0;
   let isStopped = false;
 
   function recordUploadTime({resolution}: LiveSegment, uploadMs: number) {
@@ -57,7 +59,8 @@ export function startBroadcast(options: Options): Broadcast {
     }
     if (!receipt) {
       recordUploadTime(segment, Infinity);
-      options.onQuality('lost');
+      failureCount += 1;
+      options.onQuality(failureCount < FAILURES_UNTIL_LOST ? 'weak' : 'lost');
       return false;
     }
     if (receipt.status === 'sessionEnded') {
@@ -69,6 +72,7 @@ export function startBroadcast(options: Options): Broadcast {
       recordUploadTime(segment, Infinity);
       return true;
     }
+    failureCount = 0;
     lastDeliveryTime = Date.now();
     recordUploadTime(segment, lastDeliveryTime - startTime);
     options.onState('live');
