@@ -1,10 +1,10 @@
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
-export type CodeKind = 'round' | 'duel';
+type CodeKind = 'round' | 'duel';
 
-export type CodeError = 'empty' | 'length' | 'lookalike' | 'character' | 'link';
+type CodeError = 'empty' | 'length' | 'lookalike' | 'character' | 'link';
 
-export type ParsedCode =
+type ParsedCode =
   /** `kind` is known only when the text contained a link. */
   {code: string; kind: CodeKind | null} | {error: CodeError};
 

@@ -1,15 +1,16 @@
-export const HOLE_COUNT = 18;
+import {HOLE_COUNT} from 'domain/nassau';
+
 const NINE_HOLE_COUNT = 9;
 
 /** The two editable rows of a course's card. */
 export type CardRow = 'par' | 'strokeIndex';
 
-export const CARD_ROW_RANGES: Record<CardRow, {min: number; max: number}> = {
+const CARD_ROW_RANGES: Record<CardRow, {min: number; max: number}> = {
   par: {min: 3, max: 6},
   strokeIndex: {min: 1, max: HOLE_COUNT},
 };
 
-export type PastedRow =
+type PastedRow =
   | {startIndex: number; values: number[]}
   | {error: 'empty' | 'count'; valueCount: number};
 

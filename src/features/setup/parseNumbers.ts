@@ -1,13 +1,12 @@
-export const MAX_HANDICAP_INDEX = 54;
-export const MIN_STAKE = 1;
-export const MAX_STAKE = 10_000;
+const MAX_HANDICAP_INDEX = 54;
+const MIN_STAKE = 1;
+const MAX_STAKE = 10_000;
 
-export type Parsed<Error> = {value: number} | {error: Error};
+type Parsed<Error> = {value: number} | {error: Error};
 
-export type HandicapError = 'empty' | 'plus' | 'format' | 'precision' | 'range';
+type HandicapError = 'empty' | 'plus' | 'format' | 'precision' | 'range';
 
-export type StakeError =
-  'empty' | 'format' | 'ambiguous' | 'fraction' | 'range';
+type StakeError = 'empty' | 'format' | 'ambiguous' | 'fraction' | 'range';
 
 /** Parses a handicap index with at most one decimal, after a dot or a comma. */
 export function parseHandicapIndex(text: string): Parsed<HandicapError> {

@@ -1,1 +1,4 @@
-export const share = {};
+export const share = {
+  codeLabel: 'Code %{characters}',
+  qrLabel: 'QR code of the link',
+};

@@ -1,0 +1,5 @@
+import {createStyles, fonts} from 'theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  input: {color: colors.gold, fontFamily: fonts.black, fontSize: 22},
+}));
