@@ -1,19 +1,8 @@
-import {
-  createFakeBilling,
-  type FakeBilling,
-  type FakeBillingOptions,
-} from 'test/fakeBilling';
+import {createFakeBilling, type FakeBilling} from 'test/fakeBilling';
 
-declare global {
-  interface Window {
-    /** Read once at start-up. Browser tests set it in an init script. */
-    fakeBillingOptions?: Partial<FakeBillingOptions>;
-    /** Drives the fake store from the browser console or a test. */
-    fakeBilling: FakeBilling;
-  }
-}
-
+/** Exposes the fake store as `window.fakeBilling`, for the console and browser tests. */
 export function createPreviewBilling(): FakeBilling {
-  window.fakeBilling = createFakeBilling(window.fakeBillingOptions);
-  return window.fakeBilling;
+  const fakeBilling = createFakeBilling();
+  Object.assign(window, {fakeBilling});
+  return fakeBilling;
 }
