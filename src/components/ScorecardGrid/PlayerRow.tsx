@@ -1,0 +1,60 @@
+import {View} from 'react-native';
+
+import {Text} from 'components/Text';
+import type {Nine, ScorecardRow} from 'features/match';
+import {translate} from 'i18n';
+
+import {GridCell} from './GridCell';
+import {ScoreCell} from './ScoreCell';
+import {useStyles} from './styles';
+
+type Props = {
+  row: ScorecardRow;
+  nine: Nine;
+  isCompact: boolean;
+  onCellPress?: (playerId: string, hole: number) => void;
+};
+
+export function PlayerRow({row, nine, isCompact, onCellPress}: Props) {
+  const styles = useStyles();
+  const {player, shortName, cells, nineTotal, roundTotal} = row;
+  const spokenTotals = [
+    player.name,
+    `${translate(`match.segments.${nine}`)} ${nineTotal || translate('match.card.spokenEmpty')}`,
+    roundTotal && `${translate('match.segments.total')} ${roundTotal}`,
+  ];
+  return (
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <View aria-hidden style={[styles.labelColumn, styles.label]}>
+        <Text
+          variant="micro"
+          color={`side${player.team}Text`}
+          numberOfLines={1}
+          style={styles.name}>
+          {shortName}
+        </Text>
+      </View>
+      {cells.map((cell, index) => (
+        <ScoreCell
+          key={index}
+          {...cell}
+          playerId={player.id}
+          side={player.team}
+          onPress={onCellPress}
+        />
+      ))}
+      <GridCell
+        label={spokenTotals.filter(Boolean).join(', ')}
+        style={[styles.totalColumn, styles.total]}>
+        <Text variant="label" style={styles.nineTotal}>
+          {nineTotal}
+        </Text>
+        {roundTotal !== '' && (
+          <Text variant="micro" color="textSecondary" style={styles.roundTotal}>
+            {`${translate('match.card.roundTotal')} ${roundTotal}`}
+          </Text>
+        )}
+      </GridCell>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import {createStyles, fonts, MIN_TARGET_SIZE, radius, spacing} from 'theme';
+
+export const KEY_GAP = 4;
+
+export const useStyles = createStyles(({colors}) => ({
+  keyRows: {gap: KEY_GAP + 1},
+  compactKeyRows: {gap: KEY_GAP},
+  keyRow: {height: MIN_TARGET_SIZE, flexDirection: 'row', gap: KEY_GAP},
+  // The keys' hit slop makes up the 44-point target.
+  compactKeyRow: {height: MIN_TARGET_SIZE - KEY_GAP},
+  player: {width: 70, justifyContent: 'center'},
+  strokes: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  strokeDot: {
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.gold,
+  },
+  strokeText: {flexShrink: 1, fontSize: 10.5},
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.control,
+    backgroundColor: colors.control,
+  },
+  parKey: {borderColor: colors.textSecondary},
+  selectedKeyA: {borderColor: colors.sideA, backgroundColor: colors.sideA},
+  selectedKeyB: {borderColor: colors.sideB, backgroundColor: colors.sideB},
+  keyText: {fontFamily: fonts.black},
+
+  holeHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+  },
+  previousHole: {marginLeft: -spacing.md, marginRight: -spacing.xs},
+  holeTitles: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    marginRight: -spacing.sm,
+  },
+  holeDetail: {fontSize: 12},
+  holeAction: {marginLeft: 'auto'},
+  holeButton: {paddingHorizontal: spacing.md},
+
+  feedback: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: 14,
+    backgroundColor: colors.control,
+  },
+  feedbackA: {backgroundColor: colors.sideATint},
+  feedbackB: {backgroundColor: colors.sideBTint},
+  feedbackTexts: {flex: 1, paddingVertical: spacing.xs},
+  undo: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  skipped: {marginTop: spacing.sm},
+  complete: {gap: spacing.xs},
+
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+  },
+  stepButton: {width: 72, height: 72, borderRadius: radius.card},
+  stepValue: {flex: 1, alignItems: 'center'},
+  stepperActions: {flexDirection: 'row', gap: spacing.sm},
+  stepperAction: {flex: 1},
+  history: {
+    gap: 6,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+  historyRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  historyName: {flex: 1},
+}));
