@@ -35,7 +35,10 @@ export function MatchRow({cells, isCompact}: Props) {
   const styles = useStyles();
   return (
     <View
-      style={[styles.row, isCompact ? styles.compactMatchRow : styles.matchRow]}>
+      style={[
+        styles.row,
+        isCompact ? styles.compactMatchRow : styles.matchRow,
+      ]}>
       <View style={[styles.labelColumn, styles.label]}>
         <Text variant="micro" color="textSecondary">
           {translate('match.card.match')}

@@ -33,7 +33,10 @@ export const round = {
   },
 
   feedback: {
-    won: {one: '%{names} wins hole %{hole}', other: '%{names} win hole %{hole}'},
+    won: {
+      one: '%{names} wins hole %{hole}',
+      other: '%{names} win hole %{hole}',
+    },
     halved: 'Hole %{hole} halved',
     undecided: 'Hole %{hole} is unscored again',
     corrected: 'Corrected · %{result}',
