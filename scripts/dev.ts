@@ -35,7 +35,7 @@ const previewProcess = {
 
 const standaloneProcesses = [
   {name: 'api', command: commands.IN_MEMORY_API, env: {PORT: apiPort}},
-  previewProcess,
+  {...previewProcess, env: {VITE_STANDALONE: 'true'}},
 ];
 
 const fullProcesses = [

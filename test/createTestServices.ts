@@ -1,4 +1,5 @@
 import type {Services} from 'services';
+import {createSegmentedLiveService} from 'services/live/segmentedLiveService';
 
 import {createFakeBilling} from './fakeBilling';
 import {createFakeCamera} from './fakeCamera';
@@ -13,6 +14,7 @@ export function createTestServices(
     billing: createFakeBilling(),
     camera: createFakeCamera(),
     crashReporter: {recordError: jest.fn()},
+    createLiveService: createSegmentedLiveService,
     device: {getUniqueId: async () => 'test-unique-id'},
     files: createFakeFiles(),
     keychain: {
@@ -23,6 +25,10 @@ export function createTestServices(
       clearToken: async () => {
         storedToken = null;
       },
+    },
+    sharing: {
+      shareLink: jest.fn(async () => {}),
+      shareImage: jest.fn(async () => {}),
     },
     trimmer: createFakeTrimmer(),
     ...overrides,

@@ -1,6 +1,7 @@
 import {I18n} from 'i18n-js';
 
 import {en} from './en';
+import {interpolate} from './interpolate';
 
 type PluralForms = {one: string; other: string};
 
@@ -14,9 +15,7 @@ export type TranslationKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({en});
 
-// One pass, so that a name such as "%{count}" is not itself read as a placeholder.
-i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name) => String(values[name]));
+i18n.interpolate = (_i18n, message, values) => interpolate(message, values);
 
 /** Returns the text for `key`. `values.count` selects the plural form. */
 export function translate(

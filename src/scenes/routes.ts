@@ -8,7 +8,10 @@ export type RootStackParamList = {
   HowItWorks: undefined;
   NewRound: {rematchRoundId?: string; duelCode?: string} | undefined;
   EditRound: RoundParams;
-  Round: RoundParams & {tab?: 'chat' | 'moments' | 'stream' | 'duel'};
+  Round: RoundParams & {
+    tab?: 'chat' | 'moments' | 'stream' | 'duel';
+    hole?: number;
+  };
   Viewer: RoundParams;
   Settlement: RoundParams;
   Share: RoundParams;

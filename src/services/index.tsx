@@ -6,7 +6,9 @@ import type {CrashReporter} from './crashReporter';
 import type {DeviceService} from './device';
 import type {FileService} from './files';
 import type {KeychainService} from './keychain';
+import type {LiveServiceFactory} from './live';
 import type {PushService} from './push';
+import type {SharingService} from './sharing';
 import type {TrimmerService} from './trimmer';
 
 /** Everything that an entry point hands to the app. */
@@ -16,11 +18,13 @@ export type Services = {
   billing: BillingService;
   camera: CameraService;
   crashReporter: CrashReporter;
+  createLiveService: LiveServiceFactory;
   device: DeviceService;
   files: FileService;
   keychain: KeychainService;
   /** Absent in the release, which has no push vendor. */
   push?: PushService;
+  sharing: SharingService;
   trimmer: TrimmerService;
 };
 
