@@ -15,7 +15,7 @@ from tests.live.segments import (
 )
 from tests.media.clips import create_clip
 from twodown.live.packager import MAX_BACKLOG, package_uploads
-from twodown.live.storage import StreamDirectory, replace_atomically
+from twodown.live.storage import StreamDirectory
 from twodown.live.transport_stream import PACKET_SIZE
 
 CLIP_SECONDS = 0.6
@@ -33,8 +33,8 @@ def upload(directory, tmp_path):
     def save_upload(sequence, *, offset_seconds=None, **clip_options):
         clip = create_clip(tmp_path / "clip.mov", duration_seconds=CLIP_SECONDS, **clip_options)
         offset = timedelta(seconds=offset_seconds or sequence * INTERVAL_SECONDS)
-        with replace_atomically(directory.get_upload_path(sequence, START + offset)) as path:
-            path.write_bytes(clip.read_bytes())
+        directory.path.mkdir(parents=True, exist_ok=True)
+        directory.get_upload_path(sequence, START + offset).write_bytes(clip.read_bytes())
         return clip
 
     return save_upload

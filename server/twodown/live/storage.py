@@ -55,7 +55,6 @@ def list_room_names(media_directory: Path) -> list[str]:
 @contextmanager
 def replace_atomically(path: Path) -> Iterator[Path]:
     """Yield a temporary path that replaces `path` on success, so readers see no partial file."""
-    path.parent.mkdir(parents=True, exist_ok=True)
     partial_path = path.with_name(f"{uuid4().hex}.partial")
     try:
         yield partial_path
