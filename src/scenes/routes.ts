@@ -1,12 +1,24 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {Hole} from 'domain/nassau';
+
 type RoundParams = {roundId: string};
+
+/** Fills in New Round for a group that joins the duel with `code` afterwards. */
+export type DuelCourse = {
+  code: string;
+  courseName: string;
+  holes: Hole[];
+  startingHole: number;
+  /** Null when the duel takes a group of either size. */
+  playerCount: number | null;
+};
 
 export type RootStackParamList = {
   Home: undefined;
   Settings: undefined;
   HowItWorks: undefined;
-  NewRound: {rematchRoundId?: string; duelCode?: string} | undefined;
+  NewRound: {rematchRoundId?: string; duel?: DuelCourse} | undefined;
   EditRound: RoundParams;
   Round: RoundParams & {
     tab?: 'chat' | 'moments' | 'stream' | 'duel';

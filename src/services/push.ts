@@ -7,8 +7,8 @@ export type PushMessage = {
 
 /** Optional: a build without a push provider leaves this service out. */
 export type PushService = {
-  /** Asks for permission and starts delivery. Resolves to whether it was granted. */
-  register(): Promise<boolean>;
+  /** Asks for permission, and starts delivery if it is granted. */
+  register(): Promise<void>;
   /** Calls `listener` for messages that arrive in the foreground. Returns the unsubscribe function. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 };

@@ -6,7 +6,7 @@ import {countCharacters} from 'utils/text';
 import {parseHandicapIndex, parseStake} from './parseNumbers';
 
 const MAX_PERSON_NAME_LENGTH = 24;
-const MAX_COURSE_NAME_LENGTH = 60;
+const MAX_COURSE_NAME_LENGTH = 80;
 
 export const CENTS_PER_UNIT = 100;
 

@@ -1,4 +1,38 @@
 export const share = {
+  title: 'Share',
   codeLabel: 'Code %{characters}',
   qrLabel: 'QR code of the link',
+  caption: 'Scan to watch in the app or any browser. No account needed.',
+  copy: 'Copy link',
+  copied: 'Link copied',
+  send: 'Send',
+  message: 'Follow our Nassau at %{courseName} on Two Down. Code %{code}',
+  sheetFailed: 'The share sheet didn’t open. Copy the link instead.',
+  offlineTitle: 'The code needs a connection',
+  offlineMessage:
+    'Keep scoring. The round is saved on this phone, and its code appears here once you’re back online.',
+  pending: 'Getting the round’s code',
+  pausedTitle: 'This round isn’t shared',
+  pausedMessage:
+    'It’s saved on this phone, but the server no longer has it. Go back to the round to share it again.',
+  access: 'The code lets people',
+  joinRoles: {player: 'Play or watch', viewer: 'Watch only'},
+  joinRoleHints: {
+    player: 'Someone in your group can join as their player and see every tab.',
+    viewer: 'Everyone new joins as a viewer. Players who have joined stay.',
+  },
+  members: {
+    title: 'Who has joined',
+    empty: 'Nobody yet. Names appear here as people join.',
+    failed: 'The list needs a connection.',
+    playsAs: 'Playing as %{name}',
+    watching: 'Watching',
+    showAll: 'Show all %{count}',
+    release: 'Release',
+    releaseLabel: 'Release %{name}',
+    releaseTitle: 'Release %{name}?',
+    releaseMessage:
+      '%{memberName} becomes a viewer, and another phone can join as %{name}. Scores stay as they are.',
+    released: '%{name} is free to claim',
+  },
 };
