@@ -1,0 +1,123 @@
+"""Each run has its own PostgreSQL database, and each test its own Redis prefix."""
+
+import asyncio
+import secrets
+
+import httpx
+import pytest
+from redis import Redis
+from sqlalchemy import text
+
+from dev.billing import create_fake_verifiers
+from dev.databases import drop_database, prepare_database, replace_database_name
+from dev.settings import DevSettings
+from tests.factories import register_phone
+from tests.servers import serve_app
+from twodown.app import create_app
+from twodown.context import Integrations
+from twodown.models import Base
+from twodown.worker import create_worker
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = replace_database_name(DevSettings().database_url, f"twodown_test_{secrets.token_hex(4)}")
+    prepare_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    """A test may assign to a field: the app reads most of them on each use."""
+    settings = DevSettings(
+        database_url=database_url,
+        redis_prefix=f"twodown-test-{secrets.token_hex(4)}",
+        media_directory=tmp_path / "media",
+        public_url="https://twodown.test",
+        viewer_count_interval_seconds=0.02,
+    )
+    redis_url = settings.redis_url
+    yield settings
+    with Redis.from_url(redis_url) as redis:
+        for key in redis.scan_iter(f"{settings.redis_prefix}:*", count=10_000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def integrations():
+    return Integrations(purchase_verifiers=create_fake_verifiers())
+
+
+@pytest.fixture
+def queued_tasks():
+    """The (name, arguments) of each Celery task that the app has queued."""
+    return []
+
+
+@pytest.fixture
+async def app(settings, integrations, queued_tasks, monkeypatch):
+    """The running app, on an empty database."""
+    app = create_app(settings, integrations)
+    resources = app.state.resources
+    monkeypatch.setattr(resources.celery, "send_task", lambda *task: queued_tasks.append(task))
+    async with resources.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(text(f"DELETE FROM {table.name}"))
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def resources(app):
+    """`async with resources.open_context() as context` gives a session on the test database."""
+    return app.state.resources
+
+
+@pytest.fixture
+async def client(app):
+    """A client with no token."""
+    async with httpx.AsyncClient(
+        transport=httpx.ASGITransport(app), base_url="https://twodown.test"
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+def create_phone(app):
+    """`await create_phone()` registers a device and returns a client that sends its token."""
+
+    async def create(hardware_id=None):
+        phone = httpx.AsyncClient(
+            transport=httpx.ASGITransport(app), base_url="https://twodown.test"
+        )
+        return await register_phone(phone, hardware_id)
+
+    return create
+
+
+@pytest.fixture
+async def host(create_phone):
+    return await create_phone()
+
+
+@pytest.fixture
+async def server_url(app):
+    """The app on a loopback port, for `open_socket` and for programs that need a real address."""
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+def run_tasks(settings, integrations, queued_tasks):
+    """`await run_tasks()` runs the queued tasks as a worker would; a name runs that task first."""
+
+    async def run(task_name=None, *arguments):
+        worker = create_worker(settings, integrations)
+        if task_name:
+            queued_tasks.insert(0, (task_name, arguments))
+        while queued_tasks:
+            name, task_arguments = queued_tasks.pop(0)
+            await asyncio.to_thread(worker.tasks[name].apply, task_arguments, throw=True)
+
+    return run

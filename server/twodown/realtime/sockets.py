@@ -1,0 +1,35 @@
+from starlette.websockets import WebSocket
+
+from twodown.codes.service import look_up_code
+from twodown.context import Resources
+from twodown.errors import RateLimitedError
+from twodown.middleware import report_failure
+from twodown.realtime.hub import RevisionReader
+from twodown.realtime.subscriber import CloseCode, close_socket
+
+
+async def serve_socket(
+    websocket: WebSocket, typed_code: str, read_revisions: RevisionReader, is_viewer: bool = True
+) -> None:
+    """Stream the events of the round or duel with `typed_code`, holding no database connection.
+
+    A refusal is a close code, because browsers hide the status of a refused handshake.
+    """
+    resources: Resources = websocket.app.state.resources
+    await websocket.accept()
+    try:
+        async with resources.open_context() as context:
+
+            async def find_code(code: str) -> str | None:
+                return code if await read_revisions(context.session, [code]) else None
+
+            code = await look_up_code(context, websocket, typed_code, find_code)
+        if code is None:
+            await close_socket(websocket, CloseCode.NOT_FOUND)
+        else:
+            await resources.hub.stream_events(websocket, code, read_revisions, is_viewer)
+    except RateLimitedError:
+        await close_socket(websocket, CloseCode.RATE_LIMITED)
+    except Exception as error:
+        report_failure(error)
+        await close_socket(websocket, CloseCode.RETRY_LATER)
