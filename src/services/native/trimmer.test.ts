@@ -1,7 +1,12 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
 import {getFrameAt, trim} from 'react-native-video-trim';
 
 import {nativeTrimmerService} from './trimmer';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  moveFile: jest.fn(),
+}));
 jest.mock('react-native-video-trim', () => ({
   trim: jest.fn(async () => ({outputPath: '/data/trimmed.mp4'})),
   getFrameAt: jest.fn(),
@@ -24,12 +29,36 @@ it.each([
   ['Android', '/data/frame.jpg'],
   ['iOS', 'file:///data/frame.jpg'],
 ])(
-  'returns a file URI for the output that %s reports',
+  'moves the output that %s reports into the cache',
   async (_platform, outputPath) => {
     jest.mocked(getFrameAt).mockResolvedValue({outputPath});
 
-    expect(
-      await nativeTrimmerService.extractFrame('file:///clip.mov', 1, 160),
-    ).toBe('file:///data/frame.jpg');
+    const uri = await nativeTrimmerService.extractFrame(
+      'file:///clip.mov',
+      1,
+      160,
+    );
+
+    expect(moveFile).toHaveBeenLastCalledWith(
+      '/data/frame.jpg',
+      uri.replace('file://', ''),
+    );
   },
 );
+
+it('gives each frame its own URI when the library reuses a name', async () => {
+  jest.mocked(getFrameAt).mockResolvedValue({outputPath: '/data/frame.jpg'});
+
+  const firstUri = await nativeTrimmerService.extractFrame(
+    'file:///clip.mov',
+    1,
+    160,
+  );
+  const secondUri = await nativeTrimmerService.extractFrame(
+    'file:///clip.mov',
+    2,
+    160,
+  );
+
+  expect(firstUri).not.toBe(secondUri);
+});

@@ -1,10 +1,22 @@
+import {CachesDirectoryPath, moveFile} from '@dr.pogodin/react-native-fs';
 import {getFrameAt, trim} from 'react-native-video-trim';
+import {v4 as createUuid} from 'uuid';
 
 import type {TrimmerService} from '../trimmer';
-import {toFileUri} from './fileUri';
+import {toFilePath, toFileUri} from './fileUri';
 
 function toMilliseconds(seconds: number): number {
   return Math.round(seconds * 1000);
+}
+
+/** The library names an output by the current second, so the next one would overwrite it. */
+async function moveToCache(
+  outputPathOrUri: string,
+  extension: string,
+): Promise<string> {
+  const cachePath = `${CachesDirectoryPath}/${createUuid()}.${extension}`;
+  await moveFile(toFilePath(toFileUri(outputPathOrUri)), cachePath);
+  return toFileUri(cachePath);
 }
 
 export const nativeTrimmerService: TrimmerService = {
@@ -15,7 +27,7 @@ export const nativeTrimmerService: TrimmerService = {
       // A stream copy cuts only at keyframes, so it would keep footage that the user removed.
       enablePreciseTrimming: true,
     });
-    return toFileUri(outputPath);
+    return moveToCache(outputPath, 'mp4');
   },
 
   async extractFrame(videoUri, timeSeconds, maxWidth) {
@@ -23,6 +35,6 @@ export const nativeTrimmerService: TrimmerService = {
       time: toMilliseconds(timeSeconds),
       maxWidth,
     });
-    return toFileUri(outputPath);
+    return moveToCache(outputPath, 'jpg');
   },
 };
