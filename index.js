@@ -1,4 +1,4 @@
-// The release entry point. Debug builds load dev/index.ts.
+// The release entry point. Debug builds load dev/index.tsx.
 import {useState} from 'react';
 import {AppRegistry} from 'react-native';
 

@@ -106,11 +106,11 @@ for (const platform of PLATFORMS) {
 
   // The debug entry point must bundle too, and it proves that the pattern detects its sources.
   const debugSources = listDevelopmentSources(
-    buildBundle(platform, 'dev/index.ts'),
+    buildBundle(platform, 'dev/index.tsx'),
   );
   assert(
-    debugSources.includes('dev/index.ts'),
-    'dev/index.ts is not in its own source map',
+    debugSources.includes('dev/index.tsx'),
+    'dev/index.tsx is not in its own source map',
   );
   console.log(`${platform}: only the debug bundle holds dev/ and test/`);
 }
