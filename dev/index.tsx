@@ -1,6 +1,6 @@
 // The entry point of debug phone builds. The release entry point is index.js.
 import {useState} from 'react';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, DevSettings} from 'react-native';
 
 import type {Services} from 'services';
 import {createNativeServices} from 'services/native';
@@ -9,8 +9,12 @@ import {createFakeBilling} from 'test/fakeBilling';
 import {App} from '../App';
 import {name as appName} from '../app.json';
 import {consoleCrashReporter} from './consoleCrashReporter';
+import {createFakePush} from './fakePush';
 
 const DEFAULT_SERVER_HOST = 'localhost:8000';
+
+const push = createFakePush();
+DevSettings.addMenuItem('Send a test push message', () => push.emit());
 
 function createDevServices(serverHost: string): Services {
   return {
@@ -19,6 +23,7 @@ function createDevServices(serverHost: string): Services {
       crashReporter: consoleCrashReporter,
     }),
     billing: createFakeBilling(),
+    push,
   };
 }
 

@@ -7,6 +7,7 @@ import {useMemo, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
 
+import {PushBanner} from 'features/push/PushBanner';
 import {translate} from 'i18n';
 import {useServices} from 'services';
 import {useTheme, type Theme} from 'theme';
@@ -54,6 +55,7 @@ export function Scenes() {
           initialState={hasRestarted ? HOME_STATE : undefined}
           documentTitle={{formatter: () => translate('common.appName')}}>
           <Screens />
+          <PushBanner />
         </NavigationContainer>
       </ErrorBoundary>
     </>

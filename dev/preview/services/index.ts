@@ -1,5 +1,6 @@
 import {consoleCrashReporter} from 'dev/consoleCrashReporter';
 import {createFakeLiveService} from 'dev/fakeLiveService';
+import {createFakePush} from 'dev/fakePush';
 import type {Services} from 'services';
 import {createSegmentedLiveService} from 'services/live/segmentedLiveService';
 
@@ -11,6 +12,9 @@ import {previewSharing} from './sharing';
 import {previewTrimmerService} from './trimmer';
 
 export function createPreviewServices(serverUrl: string): Services {
+  const push = createFakePush();
+  // For the browser's console and the browser tests.
+  Object.assign(globalThis, {emitPushMessage: push.emit});
   return {
     serverUrl,
     billing: createPreviewBilling(),
@@ -23,6 +27,7 @@ export function createPreviewServices(serverUrl: string): Services {
     device: previewDevice,
     files: previewFileService,
     keychain: previewKeychain,
+    push,
     sharing: previewSharing,
     trimmer: previewTrimmerService,
   };
