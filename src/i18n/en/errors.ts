@@ -1,1 +1,27 @@
-export const errors = {};
+/** The text for each of the API's error codes. */
+export const errors = {
+  unknown: 'Something went wrong. Try again.',
+  network_error: 'No connection. Check your signal and try again.',
+  unexpected_response: 'Two Down isn’t answering. Try again in a moment.',
+  service_unavailable: 'Two Down isn’t answering. Try again in a moment.',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
+  body_too_large: 'That’s too large to send.',
+  invalid_request: 'Some of the details aren’t valid.',
+  unauthorized: 'This phone is no longer recognised. Join the round again.',
+  round_not_found: 'Round not found',
+  round_deleted: 'The host has deleted this round.',
+  not_a_member: 'Join the round with its code first.',
+  member_not_found: 'They’re no longer in this round.',
+  unknown_player: 'That player isn’t in this round.',
+  player_claimed: 'Someone else has already joined as that player.',
+  host_only: 'Only the host can do that.',
+  scoring_not_allowed: 'The host is keeping the scores.',
+  round_finished: 'The round has already finished.',
+  holes_unscored: 'Some holes are still unscored.',
+  starting_hole_locked: 'The starting hole can’t change after a manual press.',
+  press_limit_reached: 'This round has all the manual presses it can take.',
+  press_started: 'Its first hole already has a score.',
+  muted: 'The host has muted you in this round.',
+  message_not_found: 'That message has been removed.',
+  content_not_found: 'That has already been removed.',
+};

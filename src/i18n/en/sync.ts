@@ -1,1 +1,8 @@
-export const sync = {};
+export const sync = {
+  offline: 'Offline – syncing later',
+  storageFailed:
+    'Couldn’t save on this phone. Free up some storage, and keep the app open until this message clears.',
+  unreadableState:
+    'Some saved data couldn’t be opened. It has been set aside on this phone, not erased.',
+  dismiss: 'Dismiss',
+};
