@@ -1,5 +1,7 @@
 from pydantic_settings import BaseSettings
 
+from twodown.rate_limits import RateLimit
+
 
 class MomentSettings(BaseSettings):
-    pass
+    moment_upload_rate_limit: RateLimit = "120/hour"
