@@ -5,19 +5,30 @@ import {
 } from 'react-native-safe-area-context';
 
 import {ToastHost} from 'components/Toast';
+import {DataProvider} from 'data/DataProvider';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectThemeName} from 'data/redux/preferencesSlice';
 import {Scenes} from 'scenes';
 import {ServicesProvider, type Services} from 'services';
 import {ThemeProvider} from 'theme';
+
+function ThemedApp() {
+  return (
+    <ThemeProvider name={useAppSelector(selectThemeName)}>
+      <Scenes />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
 
 export function App({services}: {services: Services}) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider services={services}>
-          <ThemeProvider name="dark">
-            <Scenes />
-            <ToastHost />
-          </ThemeProvider>
+          <DataProvider>
+            <ThemedApp />
+          </DataProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

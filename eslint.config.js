@@ -1,5 +1,4 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
-const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
@@ -46,15 +45,16 @@ module.exports = [
       '**/*.generated.ts',
     ],
   },
-  // The Flow plugin does not support ESLint 9, and the project has no Flow code.
-  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  ...reactNativeConfig,
   {
-    files: ['**/*.ts', '**/*.tsx', '**/*.mts'],
-    languageOptions: {parser: typescriptEslint.parser},
-    plugins: {typescript: typescriptEslint.plugin},
+    files: ['**/*.ts', '**/*.tsx'],
     rules: {
-      'typescript/no-explicit-any': 'error',
-      'typescript/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
       'no-void': ['error', {allowAsStatement: true}],
     },
   },
