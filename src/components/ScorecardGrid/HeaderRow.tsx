@@ -22,12 +22,6 @@ type LinesProps = {
 /** The three header lines of one column. */
 function HeaderLines({title, par, index, isCompact, isLeading}: LinesProps) {
   const styles = useStyles();
-  const lineProps = {
-    variant: 'micro',
-    color: 'textSecondary',
-    align: isLeading ? undefined : 'center',
-    style: [!isCompact && styles.headerLine, isLeading && styles.leading],
-  } as const;
   return (
     <>
       <View
@@ -38,8 +32,19 @@ function HeaderLines({title, par, index, isCompact, isLeading}: LinesProps) {
         ]}>
         {title}
       </View>
-      <Text {...lineProps}>{par}</Text>
-      <Text {...lineProps}>{index}</Text>
+      {[par, index].map((text, lineIndex) => (
+        <Text
+          key={lineIndex}
+          variant="micro"
+          color="textSecondary"
+          align={isLeading ? undefined : 'center'}
+          style={[
+            !isCompact && styles.headerLine,
+            isLeading && styles.leading,
+          ]}>
+          {text}
+        </Text>
+      ))}
     </>
   );
 }

@@ -9,4 +9,5 @@ export * from './progress';
 export * from './scoreboard';
 export * from './scorecard';
 export * from './settlement';
+export * from './toMatch';
 export type * from './types';

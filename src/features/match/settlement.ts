@@ -69,3 +69,11 @@ export function getSettlementSummary(match: Match): SettlementSummary {
     earlyEndNote: match.earlyEnd && strings.settlement.earlyEnd[match.earlyEnd],
   };
 }
+
+/** "Maya & Theo win $80 each" or "All square". */
+export function formatSettlement(match: Match): string {
+  const {headline, amount, hasSeveralWinners} = getSettlementSummary(match);
+  return [headline, amount, hasSeveralWinners && strings.settlement.each]
+    .filter(Boolean)
+    .join(' ');
+}

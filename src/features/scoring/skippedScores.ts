@@ -1,4 +1,4 @@
-import {getPlayOrder, type Score} from 'domain/nassau';
+import {getPlayOrder, isScoreEntered, type Score} from 'domain/nassau';
 import {
   getLastScoredHole,
   getShortName,
@@ -7,7 +7,7 @@ import {
 } from 'features/match';
 import {translate} from 'i18n';
 
-import {hasScore} from './cells';
+import {getCellValue} from './cells';
 
 export type SkippedScores = {hole: number; message: string};
 
@@ -36,7 +36,10 @@ export function findSkippedScores(
     return null;
   }
   const missingNames = players
-    .filter(player => !hasScore(scores, {playerId: player.id, hole}))
+    .filter(
+      player =>
+        !isScoreEntered(getCellValue(scores, {playerId: player.id, hole})),
+    )
     .map(player => getShortName(player, players));
   const first = translate('round.entry.skipped', {
     hole,

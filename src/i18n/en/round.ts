@@ -58,10 +58,9 @@ export const round = {
     save: 'Save %{gross}',
     pickedUp: 'Picked up',
     clear: 'Clear',
-    cleared: 'Cleared',
-    history: 'Who changed it',
+    history: 'Entered by',
+    edit: '%{name} · %{value}',
     formerMember: 'A former member',
-    thisPhone: 'This phone',
     toPar: {
       holeInOne: 'Hole in one',
       under: '%{count} under',
@@ -76,6 +75,7 @@ export const round = {
 
   scorecard: {
     hostScores: 'The host keeps the score',
+    watching: 'Scores appear here as they are entered',
     updated: 'Card updated %{age}',
     waiting: 'Waiting for the first score',
   },
@@ -83,10 +83,12 @@ export const round = {
   presses: {
     chooseTitle: 'Press which bet?',
     chooseSubtitle: 'A press is a new %{stake} bet',
+    parents: {base: '%{segment}', press: '%{segment}, press from %{hole}'},
+    newBet: 'New bet: %{holes}',
     moreOnTab: '%{count} more on the Presses tab',
     confirmTitle: 'Open a press?',
     confirmMessage:
-      'A new %{stake} bet over %{holes}, on top of this one: %{bet}. You can cancel it until hole %{hole} has a score.',
+      '%{segment}, %{holes}: a new %{stake} bet. You can cancel it until hole %{hole} has a score.',
     confirm: 'Open press',
     opened: 'Press opens on hole %{hole}',
     cancelTitle: 'Cancel this press?',
@@ -94,7 +96,6 @@ export const round = {
     cancel: 'Cancel press',
     keep: 'Keep it',
     cancelled: 'Press cancelled',
-    unavailable: 'The card changed, so that press is no longer possible.',
     modes: {
       off: 'Auto-press is off.',
       standard: 'Standard: one auto-press a hole, at %{trigger} down.',
@@ -105,25 +106,15 @@ export const round = {
 
   match: {
     pressCount: {one: '1 press', other: '%{count} presses'},
-    players: 'Players',
-    handicap: 'Side %{side} · Handicap %{handicap}',
-    gets: 'Gets %{count}',
-    lowPlayer: 'Low player',
     rules: 'Rules',
-    stake: 'Stake',
     stakeValue: '%{stake} a bet',
-    autoPress: 'Auto-press',
     modes: {
       off: 'Off',
       standard: 'Standard, %{trigger} down',
       degenerate: 'Degenerate, %{trigger} down',
     },
-    autoPressTotal: 'Auto-press the total',
     on: 'On',
     off: 'Off',
-    allowance: 'Handicap allowance',
-    percent: '%{percent}%',
-    startingHole: 'Starting hole',
     changes: 'Changed mid-round',
   },
 
@@ -145,8 +136,8 @@ export const round = {
     options: {void: 'Void them', pay: 'Pay as they stand'},
     confirmEndEarly: 'End round and settle',
     keepPlaying: 'Keep playing',
+    finished: 'The round is finished',
     seeSettlement: 'See settlement',
-    final: 'Final',
   },
 
   menu: {
@@ -154,9 +145,12 @@ export const round = {
     title: 'Round',
     edit: 'Edit round',
     editHint: 'Names, handicaps, the card and the rules',
+    finish: 'Finish Round',
     finishHint: 'Settle up, or end early',
     howItWorks: 'How a Nassau works',
-    joinAsPlayer: 'Join as a player',
+    howItWorksHint: 'Bets, presses and strokes',
+    joinAsPlayer: 'Playing in this round?',
+    joinAsPlayerHint: 'Join as one of the players',
     sunlight: 'Sunlight theme',
     sunlightHint: 'High contrast for bright days',
     delete: 'Delete round',
@@ -167,6 +161,55 @@ export const round = {
     leaveTitle: 'Leave this round?',
     leaveMessage:
       'It is removed from this phone. You can come back with its code.',
+  },
+
+  notices: {
+    dismiss: 'Dismiss',
+    joined: '%{name} joined the round',
+    refused: {
+      score: {
+        one: 'Your score on hole %{holes} was not saved',
+        other: 'Your scores on holes %{holes} were not saved',
+      },
+      create: 'This round could not be shared',
+      update: 'Your changes to the round were not saved',
+      press: 'The press was not opened',
+      cancelPress: 'The press was not cancelled',
+      finish: 'The round was not finished',
+      reopen: 'The round was not reopened',
+      delete: 'The round was not deleted',
+    },
+    finishConflict: 'The card changed before you finished',
+    scoreChange: '%{name}, hole %{hole}: %{from} changed to %{to}',
+    finishAgain: 'Nothing is settled. Check the card, then finish again.',
+    lateScores: {
+      one: 'A score arrived after the finish',
+      other: '%{count} scores arrived after the finish',
+    },
+    lateScore: '%{name}, hole %{hole}: %{value}',
+    reopenToEnter: 'Not counted. Reopen the hole to enter it.',
+    termsChanged: 'The host changed the match',
+    terms: {
+      stakeCents: 'Stake: %{from} to %{to}',
+      currency: 'Currency: %{from} to %{to}',
+      autoPressMode: 'Auto-press: %{from} to %{to}',
+      pressTrigger: 'Press trigger: %{from} down to %{to} down',
+      autoPressTotal: 'Auto-press the total: %{to}',
+      allowancePct: 'Handicap allowance: %{from}% to %{to}%',
+      startingHole: 'Starting hole: %{from} to %{to}',
+      holes: 'The card’s pars or stroke indexes',
+      handicapIndex: '%{name}’s handicap: %{from} to %{to}',
+      team: '%{name} moved to side %{to}',
+    },
+  },
+
+  paused: {
+    banner: 'Sharing paused · scores are safe here',
+    fix: 'Fix',
+    title: 'Sharing is paused',
+    message:
+      'The server no longer knows this round. Every score is safe on this phone, and you can keep scoring. Sharing it as a new round gives it a new code.',
+    shareAgain: 'Share as a new round',
   },
 
   missing: {

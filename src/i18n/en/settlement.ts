@@ -3,6 +3,7 @@ export const settlement = {
   share: 'Share result',
   shareFailed: 'The picture could not be shared. Try again.',
   brand: 'Scored with Two Down',
+  showScorecard: 'Show the scorecard',
   everyBet: 'Every bet',
   rematch: 'Rematch',
   reopen: 'Reopen Hole',

@@ -1,5 +1,12 @@
 import type {SceneProps} from 'scenes/routes';
 
-export function RoundScene(_props: SceneProps<'Round'>) {
-  return null;
+import {RoundGate} from './RoundGate';
+import {RoundScreen} from './RoundScreen';
+
+export function RoundScene({route: {params}}: SceneProps<'Round'>) {
+  return (
+    <RoundGate key={params.roundId} roundId={params.roundId}>
+      <RoundScreen target={params} />
+    </RoundGate>
+  );
 }

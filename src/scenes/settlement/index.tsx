@@ -1,5 +1,12 @@
+import {RoundGate} from 'scenes/round/RoundGate';
 import type {SceneProps} from 'scenes/routes';
 
-export function SettlementScene(_props: SceneProps<'Settlement'>) {
-  return null;
+import {SettlementScreen} from './SettlementScreen';
+
+export function SettlementScene({route: {params}}: SceneProps<'Settlement'>) {
+  return (
+    <RoundGate roundId={params.roundId}>
+      <SettlementScreen />
+    </RoundGate>
+  );
 }

@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+
+import {Scoreboard} from 'components/Scoreboard';
+import {Screen} from 'components/Screen';
+import {formatTerms} from 'features/match';
+import {useStableCallback} from 'utils/useStableCallback';
+
+import {FinishProvider} from './finish/FinishProvider';
+import {RoundHeader} from './RoundHeader';
+import {RoundBanners} from './status/RoundBanners';
+import {useStyles} from './styles';
+import {RoundTabs} from './tabs/RoundTabs';
+import {useIsCompact} from './useIsCompact';
+import {type RoundTarget, useRoundViewModel} from './useRoundViewModel';
+
+type Props = {target: RoundTarget; isViewerMode?: boolean};
+
+export function RoundScreen({target, isViewerMode = false}: Props) {
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const viewModel = useRoundViewModel(target, isViewerMode);
+  const {round, match} = viewModel;
+  const selectTab = useStableCallback(viewModel.selectTab);
+  return (
+    <FinishProvider>
+      <Screen
+        isScrollable={false}
+        header={
+          <RoundHeader
+            roundId={round.id}
+            title={round.courseName}
+            subtitle={formatTerms(round)}
+            code={round.code}
+          />
+        }>
+        <View style={styles.top}>
+          {viewModel.isScoreboardVisible && (
+            <Scoreboard match={match} isCompact={isCompact} />
+          )}
+          <RoundBanners roundId={round.id} />
+        </View>
+        <RoundTabs
+          target={target}
+          tabKeys={viewModel.tabKeys}
+          selectedTab={viewModel.selectedTab}
+          isLive={viewModel.isLive}
+          onSelectTab={selectTab}
+        />
+      </Screen>
+    </FinishProvider>
+  );
+}

@@ -1,0 +1,122 @@
+import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {trigger as triggerHaptic} from 'react-native-haptic-feedback';
+
+import {useAppDispatch} from 'data/redux/hooks';
+import {setScore} from 'data/redux/rounds';
+import {isSameCell} from 'data/sync/snapshot';
+import {evaluateRound, getPlayOrder, type Score} from 'domain/nassau';
+import {getCurrentHole} from 'features/match';
+import {
+  type CellAddress,
+  getCellValue,
+  isSameValue,
+} from 'features/scoring/cells';
+import {
+  describeEdit,
+  type EditDescription,
+} from 'features/scoring/describeEdit';
+import {useLoadedRound} from 'features/scoring/RoundProvider';
+import {useStableCallback} from 'utils/useStableCallback';
+
+type HoleSelection = {hole: number; wasDecided: boolean};
+
+type Edit = {score: Score; replacedScore: Score; description: EditDescription};
+
+function getHaptic(description: EditDescription | null) {
+  if (!description) {
+    return 'impactLight';
+  }
+  return description.hasNewPress
+    ? 'notificationWarning'
+    : 'notificationSuccess';
+}
+
+export type ScoreEntry = ReturnType<typeof useScoreEntry>;
+
+/** The state of score entry: the hole shown, the open stepper and the latest edit. */
+export function useScoreEntry() {
+  const dispatch = useAppDispatch();
+  const {round, match} = useLoadedRound();
+  const [selection, setSelection] = useState<HoleSelection | null>(null);
+  const [stepperCell, setStepperCell] = useState<CellAddress | null>(null);
+  const [lastEdit, setLastEdit] = useState<Edit | null>(null);
+
+  const isDecided = (hole: number) =>
+    Boolean(match.result.holeResults[hole - 1]);
+
+  // An undecided hole stays selected only until it is decided, on any phone.
+  const shownHole =
+    selection && (selection.wasDecided || !isDecided(selection.hole))
+      ? selection.hole
+      : getCurrentHole(round.scores, match.result);
+  const playOrder = getPlayOrder(round.startingHole);
+  const shownIndex =
+    shownHole === null ? playOrder.length : playOrder.indexOf(shownHole);
+  const isComplete = playOrder.every(isDecided);
+
+  const showHole = useStableCallback((hole: number | undefined) => {
+    setLastEdit(null);
+    setSelection(
+      hole === undefined ? null : {hole, wasDecided: isDecided(hole)},
+    );
+  });
+
+  const saveScore = useStableCallback((score: Score) => {
+    setStepperCell(null);
+    const replacedScore = {...score, ...getCellValue(round.scores, score)};
+    if (isSameValue(score, replacedScore)) {
+      return;
+    }
+    const otherScores = round.scores.filter(other => !isSameCell(other, score));
+    const result = evaluateRound({...round, scores: [...otherScores, score]});
+    const description = describeEdit(match, {...match, result}, score.hole);
+
+    dispatch(setScore(round.id, score));
+    setLastEdit(description && {score, replacedScore, description});
+    if (!result.holeResults[score.hole - 1]) {
+      setSelection({hole: score.hole, wasDecided: false});
+    }
+    triggerHaptic(getHaptic(description));
+    if (description) {
+      AccessibilityInfo.announceForAccessibility(
+        [description.headline, description.detail].filter(Boolean).join('. '),
+      );
+    }
+  });
+
+  // Once another phone overwrites the cell, Undo would discard that phone's score.
+  const undoableEdit =
+    lastEdit &&
+    isSameValue(lastEdit.score, getCellValue(round.scores, lastEdit.score))
+      ? lastEdit
+      : null;
+
+  const undo = useStableCallback(() => {
+    if (undoableEdit) {
+      saveScore(undoableEdit.replacedScore);
+      setLastEdit(null);
+    }
+  });
+
+  return {
+    /** Null once every hole is decided and none is selected. */
+    shownHole,
+    isComplete,
+    hasPreviousHole: shownIndex > 0,
+    hasNextHole: isComplete || shownIndex < playOrder.length - 1,
+    stepperCell,
+    editDescription: undoableEdit?.description ?? null,
+    showHole,
+    showPreviousHole: useStableCallback(() =>
+      showHole(playOrder[shownIndex - 1]),
+    ),
+    showNextHole: useStableCallback(() => showHole(playOrder[shownIndex + 1])),
+    openStepper: useStableCallback((playerId: string, hole: number) =>
+      setStepperCell({playerId, hole}),
+    ),
+    closeStepper: () => setStepperCell(null),
+    saveScore,
+    undo,
+  };
+}

@@ -1,0 +1,12 @@
+import {createStyles, radius, spacing} from 'theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  notice: {
+    maxHeight: 116,
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: colors.goldTint,
+  },
+  problem: {backgroundColor: colors.accentTint},
+  texts: {paddingLeft: spacing.md, paddingVertical: 10},
+}));
