@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import BaseModel, Field, RootModel
 
 from twodown.chat.schemas import ChatEvent
+from twodown.duels.schemas import DuelEvent
 from twodown.moments.schemas import MomentEvent
 from twodown.realtime.schemas import HeartbeatEvent, ViewersEvent
 from twodown.rounds.schemas import BetEvent, ScoreEvent, StateEvent
@@ -27,4 +28,4 @@ class RoundEvent(
     """A frame of the socket at /rounds/{code}/socket."""
 
 
-SOCKET_SCHEMAS: list[type[BaseModel]] = [RoundEvent]
+SOCKET_SCHEMAS: list[type[BaseModel]] = [RoundEvent, DuelEvent]

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
-from twodown.duels.schemas import DuelSummary
+from twodown.duels.fields import DuelSummary
 from twodown.live.schemas import LiveSummary
 from twodown.rounds.fields import (
     AllowancePct,

@@ -105,7 +105,7 @@ async def store_scores(
             ScoreEvent(revision=golf_round.revision, scores=scores, card_updated_at=current_time),
         )
         if golf_round.duel_id:
-            await duel_hooks.handle_round_change(context, golf_round)
+            await duel_hooks.handle_scores(context, golf_round, scores)
     return scores
 
 
