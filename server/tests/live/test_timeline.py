@@ -6,7 +6,6 @@ from tests.live.segments import START, plan_segments
 from twodown.live.timeline import TARGET_DURATION_SECONDS
 
 
-
 def test_first_segment_is_dated_when_it_was_recorded():
     [segment] = plan_segments(0)
 

@@ -1,5 +1,11 @@
+from pydantic import Field
 from pydantic_settings import BaseSettings
+
+from twodown.rate_limits import RateLimit
 
 
 class LiveSettings(BaseSettings):
-    pass
+    # A stream needs up to half a core on the workers of the `live` queue.
+    max_live_streams: int = Field(4, ge=0)
+    live_start_rate_limit: RateLimit = "120/hour"
+    live_segment_rate_limit: RateLimit = "60/minute"
