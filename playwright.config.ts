@@ -25,13 +25,14 @@ const serverEnvironment = {
   DATABASE_URL: databaseUrl.href,
   REDIS_PREFIX: namespace,
   PUBLIC_URL: API_URL,
+  LOG_LEVEL: 'WARNING',
   MEDIA_DIRECTORY: `${__dirname}/.cache/${namespace}`,
 };
 
 const webServer = [
   {
     name: 'api',
-    command: `${commands.PREPARE_DATABASE} --reset && ${commands.API} --port ${API_PORT} --log-level warning`,
+    command: `${commands.BUILD_WATCH_PAGE} --logLevel warn && ${commands.PREPARE_DATABASE} --reset && ${commands.API} --port ${API_PORT} --log-level warning`,
     url: `${API_URL}/health`,
     env: serverEnvironment,
   },

@@ -24,6 +24,7 @@ const previewUrl = `http://localhost:${previewPort}`;
 
 Object.assign(process.env, {
   API_URL: apiUrl,
+  LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
   PUBLIC_URL: apiUrl,
   VITE_SERVER_URL: apiUrl,
 });

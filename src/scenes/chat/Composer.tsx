@@ -1,0 +1,87 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {IconButton} from 'components/IconButton';
+import {TextField} from 'components/TextField';
+import {
+  countRemainingCharacters,
+  getNameError,
+  getTextError,
+} from 'features/chat/draft';
+import {translate} from 'i18n';
+
+import {useStyles} from './styles';
+
+/** The counter shows once this few characters remain. */
+const COUNTER_THRESHOLD = 50;
+
+type Props = {
+  /** Empty until the user has given a name, which the composer then asks for. */
+  authorName: string;
+  onSend: (authorName: string, text: string) => void;
+};
+
+export function Composer({authorName, onSend}: Props) {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const [typedName, setTypedName] = useState('');
+  const [nameError, setNameError] = useState<string>();
+  const textError = getTextError(text);
+  const remainingCount = countRemainingCharacters(text);
+  const canSend = text.trim() !== '' && !textError;
+
+  function submitMessage() {
+    const name = authorName || typedName.trim();
+    const error = getNameError(name);
+    setNameError(error);
+    if (canSend && !error) {
+      onSend(name, text);
+      setText('');
+    }
+  }
+
+  return (
+    <>
+      {!authorName && (
+        <TextField
+          isLabelHidden
+          label={translate('chat.name')}
+          placeholder={translate('chat.name')}
+          autoCapitalize="words"
+          autoComplete="given-name"
+          value={typedName}
+          error={nameError}
+          onChangeText={setTypedName}
+        />
+      )}
+      <View style={styles.composer}>
+        <TextField
+          isLabelHidden
+          label={translate('chat.message')}
+          placeholder={translate('chat.message')}
+          enterKeyHint="send"
+          submitBehavior="submit"
+          value={text}
+          error={textError}
+          hint={
+            remainingCount <= COUNTER_THRESHOLD
+              ? translate('chat.remaining', {count: remainingCount})
+              : undefined
+          }
+          onChangeText={setText}
+          onSubmitEditing={submitMessage}
+          containerStyle={styles.messageField}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          variant="accent"
+          label={translate('chat.send')}
+          isDisabled={!canSend}
+          onPress={submitMessage}
+          style={styles.sendButton}
+        />
+      </View>
+    </>
+  );
+}

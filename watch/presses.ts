@@ -1,0 +1,81 @@
+import {SEGMENTS, type Bet} from 'domain/nassau';
+import {
+  formatBetHoles,
+  formatBetKind,
+  formatBetParent,
+  formatBetPayout,
+  formatBetProgress,
+  formatPassedOver,
+  formatPressReason,
+  type Match,
+} from 'features/match';
+import {translate} from 'i18n';
+
+import {createElement, setChildren} from './dom';
+import {createBetStatusPill} from './scoreboard';
+import type {MountTab} from './tabs';
+
+function createBetRow(bet: Bet, match: Match): HTMLElement {
+  const progress = [
+    formatBetParent(bet),
+    formatBetProgress(bet, match.earlyEnd),
+  ];
+  const details = [
+    formatPressReason(bet),
+    progress.filter(Boolean).join(' · '),
+    formatPassedOver(bet),
+  ];
+  const payout = formatBetPayout(bet, match);
+  return createElement(
+    'div',
+    'bet',
+    createElement(
+      'div',
+      '',
+      createElement('strong', '', formatBetKind(bet)),
+      createElement('span', 'secondary', ` · ${formatBetHoles(bet)}`),
+      ...details.map(detail => detail && createElement('p', 'caption', detail)),
+    ),
+    createElement(
+      'div',
+      'bet-standing',
+      createBetStatusPill(bet),
+      payout && createElement('span', 'money', payout),
+    ),
+  );
+}
+
+/** Nests each bet under its parent. `match.result.bets` lists parents first. */
+function createBetTrees(match: Match): Map<string, HTMLElement> {
+  const itemsByKey = new Map<string, HTMLElement>();
+  const pressListsByKey = new Map<string | null, HTMLElement>();
+  for (const bet of match.result.bets) {
+    const pressList = createElement('ul', '');
+    const item = createElement('li', '', createBetRow(bet, match), pressList);
+    itemsByKey.set(bet.key, item);
+    pressListsByKey.set(bet.key, pressList);
+    pressListsByKey.get(bet.parentKey)?.append(item);
+  }
+  return itemsByKey;
+}
+
+export const mountPresses: MountTab = ({panel}) => ({
+  update({match}) {
+    const itemsByKey = createBetTrees(match);
+    setChildren(
+      panel,
+      ...SEGMENTS.map(segment =>
+        createElement(
+          'section',
+          'card',
+          createElement(
+            'h2',
+            'overline',
+            translate(`match.segments.${segment}`),
+          ),
+          createElement('ul', 'bet-tree', itemsByKey.get(segment)),
+        ),
+      ),
+    );
+  },
+});

@@ -1,0 +1,3 @@
+import type {MountTab} from './tabs';
+
+export const mountStream: MountTab = () => ({});

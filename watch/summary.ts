@@ -1,0 +1,164 @@
+import {ArrowRight, Trophy} from 'lucide';
+
+import {
+  formatBetCount,
+  formatTerms,
+  getPayments,
+  getSettlementSummary,
+  type Match,
+  type MatchPlayer,
+} from 'features/match';
+import {translate} from 'i18n';
+import {formatAge} from 'utils/dates';
+import {getInitial} from 'utils/text';
+
+import {
+  createElement,
+  createIcon,
+  createSpokenText,
+  getElement,
+  setChildren,
+} from './dom';
+import {
+  createBetStatusPill,
+  createHoleStrip,
+  createScoreboard,
+} from './scoreboard';
+import type {WatchedRound} from './tabs';
+
+function createSegmentStatuses({result}: Match): HTMLElement {
+  return createElement(
+    'div',
+    'segments',
+    ...result.bets
+      .filter(bet => bet.kind === 'base')
+      .map(bet =>
+        createElement(
+          'div',
+          '',
+          createElement(
+            'span',
+            'overline',
+            translate(`match.shortSegments.${bet.segment}`),
+          ),
+          createBetStatusPill(bet),
+        ),
+      ),
+  );
+}
+
+function createPayer({name, team}: MatchPlayer): HTMLElement {
+  return createElement(
+    'span',
+    'payer',
+    createElement('span', `avatar tone-side${team}Solid`, getInitial(name)),
+    createElement('span', 'truncated', name),
+  );
+}
+
+function createPayments(match: Match): HTMLElement | false {
+  const payments = getPayments(match);
+  const title = match.isFinished
+    ? 'match.settlement.whoPaysWhom'
+    : 'watch.closedBets';
+  return (
+    payments.length > 0 &&
+    createElement(
+      'section',
+      'card',
+      createElement('h2', 'overline', translate(title)),
+      ...payments.map(({from, to, amount, sentence}) =>
+        createElement(
+          'p',
+          '',
+          ...createSpokenText(
+            createElement(
+              'span',
+              'payment',
+              createPayer(from),
+              createIcon(ArrowRight),
+              createPayer(to),
+              createElement('strong', 'money', amount),
+            ),
+            sentence,
+          ),
+        ),
+      ),
+    )
+  );
+}
+
+function createResult(match: Match): HTMLElement {
+  const {headline, amount, hasSeveralWinners, earlyEndNote} =
+    getSettlementSummary(match);
+  return createElement(
+    'section',
+    'card result',
+    createIcon(Trophy),
+    createElement('h2', 'title', headline),
+    amount
+      ? createElement(
+          'p',
+          'result-amount',
+          amount,
+          hasSeveralWinners &&
+            createElement(
+              'small',
+              '',
+              ` ${translate('match.settlement.each')}`,
+            ),
+        )
+      : createElement(
+          'p',
+          'secondary',
+          translate('match.settlement.nobodyPays'),
+        ),
+    earlyEndNote && createElement('p', 'caption', earlyEndNote),
+  );
+}
+
+function formatDetails({round}: WatchedRound): string {
+  const {cardUpdatedAt, status} = round;
+  return [
+    formatTerms(round),
+    status === 'active' &&
+      cardUpdatedAt &&
+      translate('watch.updated', {age: formatAge(cardUpdatedAt)}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Draws everything outside the tabs: the heading, the scoreboard and the money. */
+export function renderSummary(watchedRound: WatchedRound): void {
+  const {round, match} = watchedRound;
+  setChildren(getElement('course-name'), round.courseName);
+  setChildren(getElement('round-details'), formatDetails(watchedRound));
+  setChildren(
+    getElement('round-status'),
+    match.isFinished
+      ? createElement(
+          'span',
+          'pill tone-gold',
+          translate('match.scoreboard.final'),
+        )
+      : createElement('span', 'pill tone-sideA', translate('watch.inPlay')),
+  );
+  setChildren(getElement('scoreboard'), createScoreboard(match));
+  setChildren(getElement('result'), match.isFinished && createResult(match));
+  setChildren(
+    getElement('standings'),
+    createElement(
+      'section',
+      'card',
+      createElement(
+        'h2',
+        'overline',
+        `${translate('match.card.match')} · ${formatBetCount(match.result.bets.length)}`,
+      ),
+      createHoleStrip(match),
+      createSegmentStatuses(match),
+    ),
+    createPayments(match),
+  );
+}
