@@ -1,4 +1,7 @@
 export const join = {
+  title: 'Join Round',
+  headline: 'Got a code?',
+  intro: 'Type it in or paste the link. No account needed.',
   code: 'Code',
   paste: 'Paste',
   codeErrors: {
@@ -7,5 +10,26 @@ export const join = {
     lookalike: 'Codes never contain O, I, 0 or 1. Check those characters.',
     character: 'A code has only letters and digits.',
     link: 'That link has no Two Down code in it.',
+  },
+  name: 'Your name',
+  nameHint: 'The group sees it in chat.',
+  submit: 'Join',
+  choice: {
+    title: 'Are you playing?',
+    matchTitle: 'Are you %{name}?',
+    player: 'Side %{side} · Handicap %{handicap}',
+    claimed: 'Already joined on another phone',
+    watch: 'Just watch',
+    watchHint: 'Follow the scores and chat',
+    joinAs: 'Join as %{name}',
+    joinAsViewer: 'Watch the round',
+  },
+  viewersOnly: 'The host set this code to watch only.',
+  link: {
+    loading: 'Opening the round',
+    notFoundMessage:
+      'The link may be incomplete, or the host has deleted the round.',
+    failedTitle: 'Couldn’t open the round',
+    enterCode: 'Enter a code',
   },
 };

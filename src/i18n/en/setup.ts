@@ -107,24 +107,10 @@ export const setup = {
     title: 'Edit Round',
     save: 'Save changes',
     saved: 'Round updated',
-    reviewTitle: 'This changes the match',
-    reviewSubtitle: 'Everyone following the round sees the change.',
-    holesChanged: {
-      one: 'Hole %{holes} has a different result',
-      other: 'Holes %{holes} have different results',
-    },
-    pressesAdded: {one: '1 press opens', other: '%{count} presses open'},
-    pressesRemoved: {
-      one: '1 press is removed',
-      other: '%{count} presses are removed',
-    },
-    betsChanged: {
-      one: '1 bet has a different result',
-      other: '%{count} bets have different results',
-    },
-    money: 'Money from closed bets',
-    moneyChange: '%{name}: from %{before} to %{after}',
-    moneyUnchanged: 'The money from closed bets stays the same',
+    reviewTitle: 'Check the match',
+    reviewSubtitle: 'The group is told of any change to handicaps or rules.',
+    before: 'Now · %{betCount}',
+    after: 'After saving · %{betCount}',
     unavailableTitle: 'This round can’t be edited',
     unavailableMessage:
       'Only the scorekeeper can edit a round, and only while it is in play.',

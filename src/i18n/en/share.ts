@@ -8,13 +8,20 @@ export const share = {
   send: 'Send',
   message: 'Follow our Nassau at %{courseName} on Two Down. Code %{code}',
   sheetFailed: 'The share sheet didn’t open. Copy the link instead.',
-  offlineTitle: 'The code needs a connection',
-  offlineMessage:
-    'Keep scoring. The round is saved on this phone, and its code appears here once you’re back online.',
   pending: 'Getting the round’s code',
-  pausedTitle: 'This round isn’t shared',
-  pausedMessage:
-    'It’s saved on this phone, but the server no longer has it. Go back to the round to share it again.',
+  obstacles: {
+    offline: {
+      title: 'The code needs a connection',
+      message:
+        'Keep scoring. The round is saved on this phone, and its code appears here once you’re back online.',
+    },
+    paused: {
+      title: 'This round isn’t shared',
+      message:
+        'It’s saved on this phone, but its code no longer works. Go back to the round to share it again.',
+    },
+    missing: {title: 'Round not found', message: 'The host has deleted it.'},
+  },
   access: 'The code lets people',
   joinRoles: {player: 'Play or watch', viewer: 'Watch only'},
   joinRoleHints: {
@@ -24,7 +31,6 @@ export const share = {
   members: {
     title: 'Who has joined',
     empty: 'Nobody yet. Names appear here as people join.',
-    failed: 'The list needs a connection.',
     playsAs: 'Playing as %{name}',
     watching: 'Watching',
     showAll: 'Show all %{count}',
