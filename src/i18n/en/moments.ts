@@ -1,1 +1,87 @@
-export const moments = {};
+export const moments = {
+  hole: 'Hole %{hole}',
+  record: 'Record a Moment',
+  empty: {
+    title: 'No Moments yet',
+    player:
+      'Catch the long putt or the shank. The whole group sees it right away.',
+    viewer: 'Clips from the course show up here as soon as a player posts one.',
+  },
+  loadFailed: {
+    title: 'Moments didn’t load',
+    message: 'Check your connection and try again.',
+  },
+  tile: {
+    play: 'Play %{name}’s Moment',
+    options: 'Options for %{name}’s Moment',
+  },
+  player: {
+    title: '%{name}’s Moment',
+    play: 'Play',
+    pause: 'Pause',
+    progress: 'Playback position',
+    failedTitle: 'This clip won’t play',
+    failedMessage: 'Check your connection and try again.',
+  },
+  actions: {
+    delete: 'Delete Moment',
+    deleteTitle: 'Delete this Moment?',
+    deleteMessage: 'It will be gone for everyone in the round.',
+    deleted: 'Moment deleted',
+    report: 'Report Moment',
+    reportTitle: 'Report this Moment?',
+  },
+  upload: {
+    untitled: 'Your Moment',
+    waiting: 'Waiting to upload',
+    offline: 'Saved. It uploads when you’re back online.',
+    uploading: 'Uploading %{percent}%',
+    processing: 'Getting it ready',
+    failed: 'Upload failed. We’ll keep trying.',
+    progress: 'Upload progress',
+    retry: 'Retry upload',
+    remove: 'Discard clip',
+    subscribe: 'Subscribe',
+    refusals: {
+      subscription_required:
+        'Two Down Live has ended. The clip is safe on this phone.',
+      players_only: 'Only players can post Moments.',
+      clip_too_long: 'This clip is longer than 30 seconds.',
+      body_too_large: 'This clip is too large to post.',
+      invalid_video: 'This clip is damaged and can’t be posted.',
+      empty_file: 'This clip is damaged and can’t be posted.',
+      file_missing: 'This clip is no longer on this phone.',
+    },
+  },
+  recorder: {
+    start: 'Start recording',
+    stop: 'Stop recording',
+    hint: 'Tap to record, up to %{count} seconds',
+    remaining: '%{duration} left',
+    interrupted: 'The camera is paused while a call or another app uses it',
+    tooShort: 'That was too short. Record at least a second.',
+    failed: 'The recording failed. Check that the phone has free space.',
+    switchFailed: 'The camera couldn’t switch.',
+  },
+  review: {
+    title: 'New Moment',
+    retake: 'Retake',
+    trim: 'Drag the ends to trim',
+    trimStart: 'Clip start',
+    trimEnd: 'Clip end',
+    hole: 'Hole',
+    noHole: 'No hole',
+    caption: 'Caption (optional)',
+    captionPlaceholder: '40 feet for the half',
+    captionTooLong: 'Keep it to %{count} characters.',
+    post: 'Post Moment',
+    saveFailed:
+      'The clip couldn’t be saved. Check the phone’s free space and try again.',
+  },
+  discard: {
+    title: 'Discard this clip?',
+    message: 'It hasn’t been posted, and you can’t get it back.',
+    confirm: 'Discard',
+    cancel: 'Keep it',
+  },
+};
