@@ -2,6 +2,8 @@ import json
 import uuid
 from datetime import UTC, datetime, timedelta
 
+from tests.factories import read_json
+
 REMAINING_DAYS = {"trial": 14, "active": 365, "expired": -1}
 
 
@@ -21,3 +23,11 @@ async def subscribe_device(client, headers=None, state="active"):
         "/billing/purchases", json=build_fake_purchase(state), headers=headers
     )
     assert response.status_code == 200, response.text
+
+
+async def post_purchase(phone, store, proof):
+    return await phone.post("/billing/purchases", json={"store": store, "proof": proof})
+
+
+async def get_entitlement(phone):
+    return read_json(await phone.get("/billing/entitlement"))

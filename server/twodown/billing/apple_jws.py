@@ -18,6 +18,7 @@ ROOT_CERTIFICATE_PATH = Path(__file__).with_name("AppleRootCA-G3.pem")
 LEAF_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 INTERMEDIATE_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 CHAIN_LENGTH = 3
+CHAIN_ERRORS = (ValueError, TypeError, InvalidSignature, UnsupportedAlgorithm, x509.InvalidVersion)
 
 
 def parse_milliseconds(value: object) -> datetime:
@@ -55,9 +56,12 @@ def decode_signed_payload(
         public_key = leaf.public_key()
         if not isinstance(public_key, ec.EllipticCurvePublicKey):
             raise InvalidPurchaseError("leaf certificate must have an elliptic-curve key")
-        payload = payload_type.model_validate(jwt.decode(jws, public_key, algorithms=["ES256"]))
+        claims = jwt.decode(jws, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
+        payload = payload_type.model_validate(claims)
     except jwt.PyJWTError as error:
-        raise InvalidPurchaseError(f"signed data is not a valid ES256 JWS: {error}") from error
+        raise InvalidPurchaseError(
+            f"signed data is not a valid ES256 JWS: {type(error).__name__}"
+        ) from error
     except ValidationError as error:
         raise InvalidPurchaseError(f"signed data is not a {payload_type.__name__}") from error
 
@@ -84,7 +88,7 @@ def verify_chain(
         )
         intermediate.verify_directly_issued_by(root_certificate)
         leaf.verify_directly_issued_by(intermediate)
-    except (ValueError, TypeError, InvalidSignature, UnsupportedAlgorithm) as error:
+    except CHAIN_ERRORS as error:
         raise InvalidPurchaseError("x5c header does not chain to the pinned root") from error
 
     for certificate, oid in ((leaf, LEAF_OID), (intermediate, INTERMEDIATE_OID)):

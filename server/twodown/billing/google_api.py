@@ -71,6 +71,7 @@ class GooglePlayApi:
     ) -> None:
         self._purchases_url = f"{api_url}/androidpublisher/v3/applications/{package_name}/purchases"
         self._service_account = service_account
+        self._signing_key = jwt.Key.load(service_account.private_key.get_secret_value(), "RS256")
         self._ssl_context = httpx.create_ssl_context()
         self._access_token = ""
         self._access_token_expires_at = 0.0
@@ -130,7 +131,7 @@ class GooglePlayApi:
             account.token_uri,
             data={
                 "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-                "assertion": jwt.encode(claims, account.private_key.get_secret_value(), "RS256"),
+                "assertion": jwt.encode(claims, self._signing_key, "RS256"),
             },
         )
         check_status(response, "OAuth token request")
