@@ -1,5 +1,7 @@
 import {v4 as uuidv4} from 'uuid';
+import {z} from 'zod';
 
+import type {Entitlement} from 'data/redux/entitlementSlice';
 import type {
   BillingService,
   Plan,
@@ -24,12 +26,12 @@ export type FakeBilling = BillingService & {
 };
 
 /** The content of a fake proof. server/dev/billing.py reads the same fields. */
-export type FakePurchase = {
-  purchaseId: string;
-  plan: PlanId;
-  isTrial: boolean;
-  expiresAt: string;
-};
+const fakePurchaseSchema = z.object({
+  purchaseId: z.uuid(),
+  plan: z.enum(['monthly', 'yearly']),
+  isTrial: z.boolean(),
+  expiresAt: z.iso.datetime({offset: true}),
+});
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAYS = 14;
@@ -49,13 +51,28 @@ export function createFakeEntitlement(
     active: PERIOD_DAYS[plan],
     expired: -1,
   }[state];
-  const purchase: FakePurchase = {
+  const purchase: z.infer<typeof fakePurchaseSchema> = {
     purchaseId: uuidv4(),
     plan,
     isTrial: state === 'trial',
     expiresAt: new Date(Date.now() + remainingDays * DAY_MS).toISOString(),
   };
   return {store: 'apple', proof: JSON.stringify(purchase)};
+}
+
+/** The entitlement that a server derives from a fake proof. Throws on any other proof. */
+export function readFakeProof(proof: string): Entitlement {
+  const {plan, isTrial, expiresAt} = fakePurchaseSchema.parse(
+    JSON.parse(proof),
+  );
+  return {
+    active: Date.now() < Date.parse(expiresAt),
+    trial: isTrial,
+    expiresAt,
+    plan,
+    store: 'apple',
+    willRenew: true,
+  };
 }
 
 export function createFakeBilling(

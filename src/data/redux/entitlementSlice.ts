@@ -12,7 +12,7 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-const initialState: Entitlement = {
+export const NO_ENTITLEMENT: Entitlement = {
   active: false,
   trial: false,
   expiresAt: null,
@@ -24,7 +24,7 @@ const initialState: Entitlement = {
 /** The server's last answer, stored so that a subscriber can record with no signal. */
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState,
+  initialState: NO_ENTITLEMENT,
   reducers: {
     entitlementReceived: (_state, {payload}: PayloadAction<Entitlement>) =>
       payload,

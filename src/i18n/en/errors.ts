@@ -22,6 +22,7 @@ export const errors = {
   press_limit_reached: 'This round has all the manual presses it can take.',
   press_started: 'Its first hole already has a score.',
   muted: 'The host has muted you in this round.',
+  subscription_required: 'This needs a Two Down Live subscription.',
   message_not_found: 'That message has been removed.',
   content_not_found: 'That has already been removed.',
 };

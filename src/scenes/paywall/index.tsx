@@ -1,5 +1,65 @@
+import X from 'lucide-react-native/icons/x';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {Glow} from 'components/Gradient';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 
-export function PaywallScene(_props: SceneProps<'Paywall'>) {
-  return null;
+import {Benefits} from './Benefits';
+import {OfferUnavailable} from './OfferUnavailable';
+import {PlanChoice, PlanChoicePlaceholder} from './PlanChoice';
+import {PurchaseFooter} from './PurchaseFooter';
+import {useStyles} from './styles';
+import {usePaywallViewModel} from './usePaywallViewModel';
+
+export function PaywallScene(props: SceneProps<'Paywall'>) {
+  const styles = useStyles();
+  const viewModel = usePaywallViewModel(props);
+  const {offer, selectedPlan, runningAction} = viewModel;
+  return (
+    <Screen
+      backdrop={
+        <View style={styles.glow}>
+          <Glow />
+        </View>
+      }
+      header={
+        <View style={styles.header}>
+          <IconButton
+            icon={X}
+            label={translate('common.close')}
+            onPress={viewModel.close}
+          />
+          <Button
+            label={translate('subscription.restore')}
+            variant="plain"
+            isCompact
+            isLoading={runningAction === 'restore'}
+            isDisabled={runningAction === 'purchase'}
+            onPress={viewModel.restore}
+          />
+        </View>
+      }
+      footer={<PurchaseFooter viewModel={viewModel} />}>
+      <Benefits />
+      {offer.status === 'loading' && <PlanChoicePlaceholder />}
+      {offer.status === 'unavailable' && (
+        <OfferUnavailable
+          reason={offer.reason}
+          storeName={viewModel.storeName}
+        />
+      )}
+      {offer.status === 'ready' && selectedPlan && (
+        <PlanChoice
+          plans={offer.plans}
+          selectedPlan={selectedPlan}
+          isDisabled={runningAction !== null}
+          onSelect={viewModel.selectPlan}
+        />
+      )}
+    </Screen>
+  );
 }
