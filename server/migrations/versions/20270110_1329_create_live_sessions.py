@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "585e76443c67"
-down_revision = "c6e1f065acf6"
+down_revision = "d400e4acefe8"
 
 
 def upgrade() -> None:
