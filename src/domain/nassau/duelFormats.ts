@@ -1,4 +1,4 @@
-import type {DuelFormat} from './types';
+import type {DuelFormat, MatchResult} from './types';
 
 export const DUEL_FORMATS: readonly DuelFormat[] = [
   'bestBall2',
@@ -23,4 +23,9 @@ export function canPlayDuel(
   return format === 'bestBall2'
     ? groupSize >= sideSize
     : groupSize === sideSize;
+}
+
+/** A duel that finishes with undecided holes ended early, and its live bets are void. */
+export function getDuelEarlyEnd({holeResults}: MatchResult): 'void' | null {
+  return holeResults.includes(null) ? 'void' : null;
 }

@@ -1,7 +1,12 @@
 export {getRunningMargins} from './bets';
 export {getOutcome} from './betTree';
 export {compareResults, type ResultChange} from './compareResults';
-export {canPlayDuel, DUEL_FORMATS, getDuelSideSize} from './duelFormats';
+export {
+  canPlayDuel,
+  DUEL_FORMATS,
+  getDuelEarlyEnd,
+  getDuelSideSize,
+} from './duelFormats';
 export {evaluateDuel, evaluateRound} from './evaluate';
 export {
   getPlayOrder,

@@ -1,0 +1,40 @@
+import {useEffect, useState} from 'react';
+
+import {useDataLayer} from 'data/DataContext';
+import {useAppDispatch} from 'data/redux/hooks';
+import {selectPastRounds} from 'data/redux/rounds/selectors';
+
+import {fetchDuel, refreshDuel} from './requests';
+import {selectDuel} from './slice';
+import {loadDuel} from './storage';
+
+/** Returns a function that resolves a code to its duel, or to null. */
+export function useFindDuel() {
+  const dispatch = useAppDispatch();
+  return (code: string) => dispatch(fetchDuel(code));
+}
+
+/**
+ * Loads the duels of past rounds, which have no socket, and refetches those
+ * that were unsettled when last seen. Returns whether storage has been read.
+ */
+export function usePastDuels(): boolean {
+  const {store, reportError} = useDataLayer();
+  const [isLoaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    async function loadPastDuel(roundId: string, duelId: string) {
+      await store.dispatch(loadDuel(duelId));
+      const duel = selectDuel(store.getState(), duelId);
+      if (duel && duel.status !== 'finished' && duel.status !== 'void') {
+        store.dispatch(refreshDuel(roundId, duel)).catch(reportError);
+      }
+    }
+    const loads = selectPastRounds(store.getState()).map(
+      ({id, duelId}) => duelId && loadPastDuel(id, duelId),
+    );
+    void Promise.all(loads).then(() => setLoaded(true));
+  }, [store, reportError]);
+
+  return isLoaded;
+}
