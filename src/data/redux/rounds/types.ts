@@ -1,3 +1,4 @@
+import type {FinishRequest} from 'data/api/finishRequest';
 import type {
   Role,
   RoundScore,
@@ -26,8 +27,6 @@ export type RoundChanges = {
     Schemas['RoundUpdate'][Field]
   >;
 };
-
-export type FinishRequest = Omit<Schemas['RoundFinish'], 'operationId'>;
 
 export type Write =
   | {type: 'create'; payload: Schemas['RoundCreate']}

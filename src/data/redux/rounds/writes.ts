@@ -3,15 +3,9 @@
 
 import {v7 as createUuid} from 'uuid';
 
-import type {Schemas} from 'data/api/types';
+import {buildFinishRequest} from 'data/api/finishRequest';
 import {findScore} from 'data/sync/snapshot';
-import {
-  type EarlyEnd,
-  evaluateRound,
-  type ManualPress,
-  type Score,
-  settleMatch,
-} from 'domain/nassau';
+import type {EarlyEnd, ManualPress, Score} from 'domain/nassau';
 
 import {selectServerTimeMs} from '../clockSlice';
 import type {AppThunk} from '../store';
@@ -80,22 +74,6 @@ export function cancelPress(roundId: string, press: ManualPress): AppThunk {
   return queueWrite(roundId, {type: 'cancelPress', payload: press});
 }
 
-function toSettledBet(bet: Schemas['SettledBet']): Schemas['SettledBet'] {
-  return {
-    key: bet.key,
-    parentKey: bet.parentKey,
-    segment: bet.segment,
-    startHole: bet.startHole,
-    endHole: bet.endHole,
-    kind: bet.kind,
-    openedBy: bet.openedBy,
-    status: bet.status,
-    result: bet.result,
-    margin: bet.margin,
-    holesRemaining: bet.holesRemaining,
-  };
-}
-
 /** Settles the round as this phone sees it. A round with unscored holes needs `earlyEnd`. */
 export function finishRound(
   roundId: string,
@@ -106,16 +84,7 @@ export function finishRound(
     if (round?.status !== 'active') {
       return;
     }
-    const inputs = getEngineInput(round);
-    const result = evaluateRound(inputs);
-    const {netCentsByPlayer, settlementLines} = settleMatch(result, earlyEnd);
-    const payload = {
-      inputs,
-      bets: result.bets.map(toSettledBet),
-      earlyEnd,
-      netCentsByPlayer,
-      lines: settlementLines,
-    };
+    const payload = buildFinishRequest(getEngineInput(round), earlyEnd);
     dispatch(queueWrite(roundId, {type: 'finish', payload}));
   };
 }
