@@ -3,7 +3,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
 /** Forbids imports from dev/, test/ and the given src/ directories. */
-function restrictImports(files, forbiddenDirectories) {
+function restrictImports(files, forbiddenDirectories, forbiddenPaths = []) {
   const directories = ['dev', 'test', ...forbiddenDirectories].join('|');
   return {
     files,
@@ -13,6 +13,7 @@ function restrictImports(files, forbiddenDirectories) {
         'error',
         {
           paths: [
+            ...forbiddenPaths,
             {
               name: 'lucide-react-native',
               allowTypeImports: true,
@@ -75,7 +76,18 @@ module.exports = [
       ],
     },
   },
-  restrictImports(['src/**', 'App.tsx', 'index.js', 'watch/**'], []),
+  restrictImports(['src/**', 'App.tsx', 'index.js'], []),
+  restrictImports(
+    ['watch/**'],
+    ['scenes', 'components'],
+    [
+      {
+        name: 'i18n',
+        message:
+          'Import i18n/en/<namespace>: i18n-js would exceed the 60 KB budget.',
+      },
+    ],
+  ),
   restrictImports(['src/features/**', 'src/components/**'], ['scenes']),
   restrictImports(['src/data/**'], ['scenes', 'features', 'components']),
   restrictImports(

@@ -5,7 +5,7 @@ import {createApi, unwrapResponse} from 'data/api/client';
 import type {paths} from 'data/api/schema.generated';
 import {getErrorText} from 'data/api/errorText';
 import type {Schemas} from 'data/api/types';
-import {translate} from 'i18n';
+import {chat as chatStrings} from 'i18n/en/chat';
 
 import {showToast} from './dialog';
 import {readSetting, writeSetting} from './storage';
@@ -41,7 +41,7 @@ export async function reportContent(
         body: {id: createUuid(), targetType, targetId},
       }),
     );
-    showToast(translate('chat.reported'));
+    showToast(chatStrings.reported);
   } catch (error) {
     showToast(getErrorText(error));
   }

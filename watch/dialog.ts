@@ -1,4 +1,4 @@
-import {translate} from 'i18n';
+import {common as commonStrings} from 'i18n/en/common';
 
 import {createButton, createElement, getElement} from './dom';
 
@@ -23,7 +23,7 @@ export function showActions(
         onSelect();
       }),
     ),
-    createButton(translate('common.cancel'), 'button', () => dialog.close()),
+    createButton(commonStrings.cancel, 'button', () => dialog.close()),
   );
   dialog.addEventListener('close', () => dialog.remove());
   document.body.append(dialog);

@@ -9,7 +9,7 @@ import {
   formatPressReason,
   type Match,
 } from 'features/match';
-import {translate} from 'i18n';
+import {match as matchStrings} from 'i18n/en/match';
 
 import {createElement, setChildren} from './dom';
 import {createBetStatusPill} from './scoreboard';
@@ -68,11 +68,7 @@ export const mountPresses: MountTab = ({panel}) => ({
         createElement(
           'section',
           'card',
-          createElement(
-            'h2',
-            'overline',
-            translate(`match.segments.${segment}`),
-          ),
+          createElement('h2', 'overline', matchStrings.segments[segment]),
           createElement('ul', 'bet-tree', itemsByKey.get(segment)),
         ),
       ),

@@ -3,7 +3,7 @@ import {WifiOff} from 'lucide';
 import type {RoundSnapshot} from 'data/api/types';
 import {evaluateRound} from 'domain/nassau';
 import {toMatch} from 'features/match';
-import {translate} from 'i18n';
+import {watch as watchStrings} from 'i18n/en/watch';
 
 import {mountChat} from './chat';
 import {createElement, createIcon, getElement, setChildren} from './dom';
@@ -30,7 +30,7 @@ function renderConnection(isConnected: boolean): void {
         'p',
         'banner tone-gold',
         createIcon(WifiOff),
-        translate('watch.reconnecting'),
+        watchStrings.reconnecting,
       ),
   );
 }

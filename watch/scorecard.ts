@@ -5,7 +5,7 @@ import {
   type ScorecardCell,
   type ScorecardRow,
 } from 'features/match';
-import {translate} from 'i18n';
+import {match as matchStrings} from 'i18n/en/match';
 
 import {createElement, createSpokenText, setChildren, type Child} from './dom';
 import type {MountTab, WatchedRound} from './tabs';
@@ -72,7 +72,7 @@ function createNine({round, match}: WatchedRound, nine: Nine): HTMLElement {
 
   return createElement(
     'table',
-    {class: 'scorecard', 'aria-label': translate(`match.segments.${nine}`)},
+    {class: 'scorecard', 'aria-label': matchStrings.segments[nine]},
     createElement(
       'colgroup',
       '',
@@ -88,9 +88,9 @@ function createNine({round, match}: WatchedRound, nine: Nine): HTMLElement {
       createElement(
         'tr',
         '',
-        createHeading(translate(`match.shortSegments.${nine}`)),
+        createHeading(matchStrings.shortSegments[nine]),
         ...holes.map(({number}) => createHeading(String(number))),
-        createHeading(translate(`match.card.totals.${nine}`)),
+        createHeading(matchStrings.card.totals[nine]),
       ),
     ),
     createElement(
@@ -98,20 +98,20 @@ function createNine({round, match}: WatchedRound, nine: Nine): HTMLElement {
       '',
       createRow(
         'detail',
-        translate('match.card.par'),
+        matchStrings.card.par,
         createHoleCells('par'),
         String(par),
       ),
       createRow(
         'detail',
-        translate('match.card.index'),
+        matchStrings.card.index,
         createHoleCells('strokeIndex'),
         '',
       ),
       ...rows.map(row => createPlayerRow(row, nine)),
       createRow(
         'detail running',
-        translate('match.card.match'),
+        matchStrings.card.match,
         matchCells.map(({text, leader, spokenText}) =>
           createElement(
             'td',

@@ -8,7 +8,9 @@ import {
   type Match,
   type MatchPlayer,
 } from 'features/match';
-import {translate} from 'i18n';
+import {match as matchStrings} from 'i18n/en/match';
+import {watch as watchStrings} from 'i18n/en/watch';
+import {interpolate} from 'i18n/interpolate';
 import {formatAge} from 'utils/dates';
 import {getInitial} from 'utils/text';
 
@@ -39,7 +41,7 @@ function createSegmentStatuses({result}: Match): HTMLElement {
           createElement(
             'span',
             'overline',
-            translate(`match.shortSegments.${bet.segment}`),
+            matchStrings.shortSegments[bet.segment],
           ),
           createBetStatusPill(bet),
         ),
@@ -59,14 +61,14 @@ function createPayer({name, team}: MatchPlayer): HTMLElement {
 function createPayments(match: Match): HTMLElement | false {
   const payments = getPayments(match);
   const title = match.isFinished
-    ? 'match.settlement.whoPaysWhom'
-    : 'watch.closedBets';
+    ? matchStrings.settlement.whoPaysWhom
+    : watchStrings.closedBets;
   return (
     payments.length > 0 &&
     createElement(
       'section',
       'card',
-      createElement('h2', 'overline', translate(title)),
+      createElement('h2', 'overline', title),
       ...payments.map(({from, to, amount, sentence}) =>
         createElement(
           'p',
@@ -102,17 +104,9 @@ function createResult(match: Match): HTMLElement {
           'result-amount',
           amount,
           hasSeveralWinners &&
-            createElement(
-              'small',
-              '',
-              ` ${translate('match.settlement.each')}`,
-            ),
+            createElement('small', '', ` ${matchStrings.settlement.each}`),
         )
-      : createElement(
-          'p',
-          'secondary',
-          translate('match.settlement.nobodyPays'),
-        ),
+      : createElement('p', 'secondary', matchStrings.settlement.nobodyPays),
     earlyEndNote && createElement('p', 'caption', earlyEndNote),
   );
 }
@@ -123,7 +117,7 @@ function formatDetails({round}: WatchedRound): string {
     formatTerms(round),
     status === 'active' &&
       cardUpdatedAt &&
-      translate('watch.updated', {age: formatAge(cardUpdatedAt)}),
+      interpolate(watchStrings.updated, {age: formatAge(cardUpdatedAt)}),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -137,12 +131,8 @@ export function renderSummary(watchedRound: WatchedRound): void {
   setChildren(
     getElement('round-status'),
     match.isFinished
-      ? createElement(
-          'span',
-          'pill tone-gold',
-          translate('match.scoreboard.final'),
-        )
-      : createElement('span', 'pill tone-sideA', translate('watch.inPlay')),
+      ? createElement('span', 'pill tone-gold', matchStrings.scoreboard.final)
+      : createElement('span', 'pill tone-sideA', watchStrings.inPlay),
   );
   setChildren(getElement('scoreboard'), createScoreboard(match));
   setChildren(getElement('result'), match.isFinished && createResult(match));
@@ -154,7 +144,7 @@ export function renderSummary(watchedRound: WatchedRound): void {
       createElement(
         'h2',
         'overline',
-        `${translate('match.card.match')} · ${formatBetCount(match.result.bets.length)}`,
+        `${matchStrings.card.match} · ${formatBetCount(match.result.bets.length)}`,
       ),
       createHoleStrip(match),
       createSegmentStatuses(match),

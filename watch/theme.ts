@@ -1,6 +1,6 @@
 import {Moon, Sun} from 'lucide';
 
-import {translate} from 'i18n';
+import {watch as watchStrings} from 'i18n/en/watch';
 
 import {createIconButton, getElement} from './dom';
 import {readSetting, writeSetting} from './storage';
@@ -11,7 +11,7 @@ export function renderTheme(): void {
   document.documentElement.classList.toggle('theme-sunlight', isSunlight);
   const button = createIconButton(
     isSunlight ? Moon : Sun,
-    translate(isSunlight ? 'watch.useDark' : 'watch.useSunlight'),
+    isSunlight ? watchStrings.useDark : watchStrings.useSunlight,
     () => {
       writeSetting('theme', isSunlight ? 'dark' : 'sunlight');
       renderTheme();

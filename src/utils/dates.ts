@@ -1,4 +1,5 @@
-import {translate} from 'i18n';
+import {common as commonStrings} from 'i18n/en/common';
+import {interpolate} from 'i18n/interpolate';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -29,12 +30,12 @@ export function formatDate(timestamp: string, now = new Date()): string {
 export function formatDay(timestamp: string, now = new Date()): string {
   const day = new Date(timestamp).toDateString();
   if (day === now.toDateString()) {
-    return translate('common.today');
+    return commonStrings.today;
   }
   const yesterday = new Date(now);
   yesterday.setDate(now.getDate() - 1);
   return day === yesterday.toDateString()
-    ? translate('common.yesterday')
+    ? commonStrings.yesterday
     : formatDate(timestamp, now);
 }
 
@@ -47,14 +48,16 @@ export function formatTime(timestamp: string): string {
 export function formatAge(timestamp: string, now = new Date()): string {
   const ageMs = now.getTime() - Date.parse(timestamp);
   if (ageMs < MINUTE_MS) {
-    return translate('common.justNow');
+    return commonStrings.justNow;
   }
   if (ageMs < HOUR_MS) {
     const count = Math.floor(ageMs / MINUTE_MS);
-    return translate('common.minutesAgo', {count});
+    return interpolate(commonStrings.minutesAgo, {count});
   }
   if (ageMs < DAY_MS) {
-    return translate('common.hoursAgo', {count: Math.floor(ageMs / HOUR_MS)});
+    return interpolate(commonStrings.hoursAgo, {
+      count: Math.floor(ageMs / HOUR_MS),
+    });
   }
   return formatDate(timestamp, now);
 }

@@ -1,7 +1,8 @@
 import {SendHorizontal} from 'lucide';
 
 import {getNameError, getTextError} from 'features/chat/draft';
-import {translate} from 'i18n';
+import {chat as chatStrings} from 'i18n/en/chat';
+import {interpolate} from 'i18n/interpolate';
 
 import {createButton, createElement, createIcon} from '../dom';
 import {readSetting, writeSetting} from '../storage';
@@ -18,11 +19,11 @@ function createInput(label: string, attributes: Record<string, string>) {
 export function createComposer(
   onSend: (authorName: string, text: string) => void,
 ): HTMLElement {
-  const nameInput = createInput(translate('chat.name'), {
+  const nameInput = createInput(chatStrings.name, {
     class: 'field name',
     autocomplete: 'given-name',
   });
-  const textInput = createInput(translate('chat.message'), {
+  const textInput = createInput(chatStrings.message, {
     class: 'field',
     autocomplete: 'off',
     enterkeyhint: 'send',
@@ -33,7 +34,7 @@ export function createComposer(
     'p',
     'name posting-as caption',
     nameText,
-    createButton(translate('chat.changeName'), '', () => {
+    createButton(chatStrings.changeName, '', () => {
       setNameEditable(true);
       nameInput.focus();
     }),
@@ -42,7 +43,9 @@ export function createComposer(
   function setNameEditable(isEditable: boolean) {
     nameInput.hidden = !isEditable;
     nameRow.hidden = isEditable;
-    nameText.textContent = translate('chat.postingAs', {name: nameInput.value});
+    nameText.textContent = interpolate(chatStrings.postingAs, {
+      name: nameInput.value,
+    });
   }
 
   function submitMessage(event: Event) {
@@ -69,7 +72,7 @@ export function createComposer(
     textInput,
     createElement(
       'button',
-      {class: 'icon-button', 'aria-label': translate('chat.send')},
+      {class: 'icon-button', 'aria-label': chatStrings.send},
       createIcon(SendHorizontal),
     ),
     error,

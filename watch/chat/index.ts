@@ -1,7 +1,11 @@
 import {MessageCircle, WifiOff} from 'lucide';
 
 import {getErrorText} from 'data/api/errorText';
-import {translate} from 'i18n';
+import {formatPlural} from 'features/match/plural';
+import {chat as chatStrings} from 'i18n/en/chat';
+import {common as commonStrings} from 'i18n/en/common';
+import {errors as errorsStrings} from 'i18n/en/errors';
+import {watch as watchStrings} from 'i18n/en/watch';
 
 import {
   isAuthorBlocked,
@@ -24,25 +28,21 @@ import {ChatThread} from './thread';
 function createPlaceholder(thread: ChatThread): Child {
   switch (thread.loadStatus) {
     case 'loading':
-      return createElement(
-        'p',
-        'empty-state caption',
-        translate('common.loading'),
-      );
+      return createElement('p', 'empty-state caption', commonStrings.loading);
     case 'failed':
       return createEmptyState(
         WifiOff,
-        translate('watch.chatFailed'),
-        translate('errors.network_error'),
-        createButton(translate('common.retry'), 'button compact', () =>
+        watchStrings.chatFailed,
+        errorsStrings.network_error,
+        createButton(commonStrings.retry, 'button compact', () =>
           thread.loadLatestPage(),
         ),
       );
     case 'loaded':
       return createEmptyState(
         MessageCircle,
-        translate('chat.emptyTitle'),
-        translate('chat.emptyMessage'),
+        chatStrings.emptyTitle,
+        chatStrings.emptyMessage,
       );
   }
 }
@@ -51,7 +51,7 @@ function createOlderButton(thread: ChatThread): Child {
   const {nextBefore} = thread;
   return (
     nextBefore !== null &&
-    createButton(translate('chat.loadOlder'), 'button compact', () =>
+    createButton(chatStrings.loadOlder, 'button compact', () =>
       thread
         .loadOlderPage(nextBefore)
         .catch(error => showToast(getErrorText(error))),
@@ -69,7 +69,7 @@ function createUnblockButton(thread: ChatThread): Child {
   return (
     authorIds.size > 0 &&
     createButton(
-      translate('watch.unblock', {count: authorIds.size}),
+      formatPlural(watchStrings.unblock, authorIds.size),
       'button compact',
       () => authorIds.forEach(authorId => setAuthorBlocked(authorId, false)),
     )
@@ -82,7 +82,7 @@ export const mountChat: MountTab = ({panel, initialRound, setBadge}) => {
     class: 'chat-history',
     role: 'group',
     tabindex: '0',
-    'aria-label': translate('chat.history'),
+    'aria-label': chatStrings.history,
   });
   let isActive = false;
   // A message's sequence is the revision at which it was posted.

@@ -1,7 +1,8 @@
 import {Ellipsis, RotateCw, X} from 'lucide';
 
 import type {ChatMessage} from 'data/api/types';
-import {translate} from 'i18n';
+import {chat as chatStrings} from 'i18n/en/chat';
+import {interpolate} from 'i18n/interpolate';
 import {formatTime} from 'utils/dates';
 
 import {reportContent} from '../api';
@@ -36,11 +37,11 @@ function showMessageActions(
 ) {
   showActions(name, text, [
     {
-      label: translate('chat.block', {name}),
+      label: interpolate(chatStrings.block, {name}),
       onSelect: () => setAuthorBlocked(authorId, true),
     },
     {
-      label: translate('chat.report'),
+      label: chatStrings.report,
       onSelect: () => reportContent(code, 'message', id),
     },
   ]);
@@ -52,13 +53,13 @@ export function createMessage(
   isOwn: boolean,
 ): HTMLElement {
   const {authorName: name, isFromHost, sentAt, text} = message;
-  const details = [isFromHost && translate('chat.host'), formatTime(sentAt)];
+  const details = [isFromHost && chatStrings.host, formatTime(sentAt)];
   return createElement(
     'div',
     isOwn ? 'message own' : 'message',
     createBubble(name, details.filter(Boolean).join(' · '), text),
     !isOwn &&
-      createIconButton(Ellipsis, translate('chat.options', {name}), () =>
+      createIconButton(Ellipsis, interpolate(chatStrings.options, {name}), () =>
         showMessageActions(code, message),
       ),
   );
@@ -73,16 +74,16 @@ export function createOutgoingMessage(
     return createElement(
       'div',
       'message own',
-      createBubble(authorName, translate('chat.pending'), text),
+      createBubble(authorName, chatStrings.pending, text),
     );
   }
   return createElement(
     'div',
     'message own',
-    createIconButton(X, translate('chat.discard'), () =>
+    createIconButton(X, chatStrings.discard, () =>
       thread.discardMessage(message),
     ),
-    createIconButton(RotateCw, translate('chat.retry'), () =>
+    createIconButton(RotateCw, chatStrings.retry, () =>
       thread.deliverMessage(message),
     ),
     createBubble(
@@ -92,7 +93,7 @@ export function createOutgoingMessage(
       createElement(
         'p',
         'error',
-        translate('chat.failed', {reason: errorText}),
+        interpolate(chatStrings.failed, {reason: errorText}),
       ),
     ),
   );

@@ -1,6 +1,7 @@
 // The rules of a chat message. The watch page shares them.
 
-import {translate} from 'i18n';
+import {chat as chatStrings} from 'i18n/en/chat';
+import {interpolate} from 'i18n/interpolate';
 import {countCharacters} from 'utils/text';
 
 const MAX_MESSAGE_LENGTH = 500;
@@ -9,10 +10,10 @@ const MAX_NAME_LENGTH = 24;
 export function getNameError(name: string): string | undefined {
   const length = countCharacters(name.trim());
   if (length === 0) {
-    return translate('chat.nameRequired');
+    return chatStrings.nameRequired;
   }
   return length > MAX_NAME_LENGTH
-    ? translate('chat.nameTooLong', {max: MAX_NAME_LENGTH})
+    ? interpolate(chatStrings.nameTooLong, {max: MAX_NAME_LENGTH})
     : undefined;
 }
 
@@ -24,7 +25,7 @@ export function countRemainingCharacters(text: string): number {
 export function getTextError(text: string): string | undefined {
   const remainingCount = countRemainingCharacters(text);
   return remainingCount < 0
-    ? translate('chat.tooLong', {
+    ? interpolate(chatStrings.tooLong, {
         count: -remainingCount,
         max: MAX_MESSAGE_LENGTH,
       })
