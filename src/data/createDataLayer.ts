@@ -5,6 +5,7 @@ import type {Services} from 'services';
 
 import {ApiError, isRefusal} from './api/ApiError';
 import {createApi, type Fetch} from './api/client';
+import {createDuelSync} from './duels/createDuelSync';
 import {serverTimeSampled} from './redux/clockSlice';
 import {archivePastRounds, loadRound} from './redux/rounds/archive';
 import {refreshRound} from './redux/rounds/requests';
@@ -99,7 +100,7 @@ export function createDataLayer(options: DataLayerOptions) {
     backoff,
     reportError,
   });
-  const channels = createRoundChannels({
+  const channelOptions = {
     store,
     queryClient,
     serverUrl,
@@ -107,7 +108,9 @@ export function createDataLayer(options: DataLayerOptions) {
     backoff,
     pollIntervalMs,
     onError: reportError,
-  });
+  };
+  const channels = createRoundChannels(channelOptions);
+  const duelSync = createDuelSync(channelOptions);
   const retainCounts = new Map<string, number>();
   const resyncListeners = new Set<() => void>();
 
@@ -129,6 +132,7 @@ export function createDataLayer(options: DataLayerOptions) {
   function resync() {
     outbox.retryNow();
     channels.resync();
+    duelSync.resync();
     resyncListeners.forEach(listener => listener());
     void refreshLoadedRounds();
   }
@@ -182,6 +186,7 @@ export function createDataLayer(options: DataLayerOptions) {
     stop() {
       outbox.stop();
       channels.close();
+      duelSync.close();
       persistor.pause();
       storage.stop();
       queryClient.clear();

@@ -1,4 +1,5 @@
-import {translate} from 'i18n';
+// The watch page shares this module, so it reads the strings without i18n-js.
+
 import {errors} from 'i18n/en/errors';
 
 import {ApiError} from './ApiError';
@@ -9,7 +10,7 @@ function isKnownCode(code: string): code is keyof typeof errors {
 
 /** Returns the user's text for an error code. The server's own message is never shown. */
 export function getErrorCodeText(code: string): string {
-  return translate(`errors.${isKnownCode(code) ? code : 'unknown'}`);
+  return errors[isKnownCode(code) ? code : 'unknown'];
 }
 
 export function getErrorText(error: unknown): string {

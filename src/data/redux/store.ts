@@ -7,10 +7,12 @@ import {
 import type {QueryClient} from '@tanstack/react-query';
 
 import type {Api} from 'data/api/client';
+import {duelsSlice} from 'data/duels/slice';
 
 import {chatSchema, chatSlice, trimThreads} from './chat/slice';
 import {clockSchema, clockSlice} from './clockSlice';
 import {entitlementSchema, entitlementSlice} from './entitlementSlice';
+import {momentUploadsSchema, momentUploadsSlice} from './momentUploadsSlice';
 import {type PersistenceContext, persistSlice} from './persistence';
 import {preferencesSchema, preferencesSlice} from './preferencesSlice';
 import {archiveSchema, archiveSlice} from './rounds/archiveSlice';
@@ -47,9 +49,15 @@ function createRootReducer(context: PersistenceContext) {
       schema: clockSchema,
       version: 1,
     }),
+    duels: duelsSlice.reducer,
     entitlement: persistSlice(context, {
       slice: entitlementSlice,
       schema: entitlementSchema,
+      version: 1,
+    }),
+    momentUploads: persistSlice(context, {
+      slice: momentUploadsSlice,
+      schema: momentUploadsSchema,
       version: 1,
     }),
     preferences: persistSlice(context, {

@@ -22,7 +22,7 @@ import {
   type SocketStatus,
 } from './socket';
 
-interface ChannelOptions {
+export interface ChannelOptions {
   store: AppStore;
   queryClient: QueryClient;
   serverUrl: string;

@@ -25,4 +25,14 @@ export const errors = {
   subscription_required: 'This needs a Two Down Live subscription.',
   message_not_found: 'That message has been removed.',
   content_not_found: 'That has already been removed.',
+  moment_not_found: 'That Moment has been deleted.',
+  processing_failed: 'The clip couldn’t be prepared. Try again.',
+  duel_not_found: 'Duel not found',
+  duel_full: 'Duel full',
+  own_duel: 'This round created the duel. The other group joins with the code.',
+  round_in_duel: 'That round is already in a duel.',
+  duel_lineup_invalid: 'Those players don’t fit the duel’s format.',
+  duel_changed:
+    'The other group has just changed its round. Check the terms and join again.',
+  duel_linked: 'Another group has already joined, so the duel is on.',
 };

@@ -6,7 +6,7 @@ import type {ConfirmedRound, Notice, PendingOp, StoredRound} from './types';
  * Checks only that the value is an object. For data that the app just displays
  * or sends on, so that a value from a newer server cannot make rounds unreadable.
  */
-function anyObject<Value>() {
+export function anyObject<Value>() {
   return z.custom<Value>(value => typeof value === 'object' && value !== null);
 }
 
@@ -25,6 +25,18 @@ const scoreSchema = cellSchema.extend({
 
 const pressSchema = z.object({parentKey: z.string(), startHole: z.number()});
 
+export const matchRulesShape = {
+  stakeCents: z.number(),
+  autoPressMode: z.enum(['off', 'standard', 'degenerate']),
+  pressTrigger: z.number(),
+  autoPressTotal: z.boolean(),
+  allowancePct: z.number(),
+  startingHole: z.number(),
+  holes: z.array(
+    z.object({number: z.number(), par: z.number(), strokeIndex: z.number()}),
+  ),
+};
+
 const confirmedRoundSchema: z.ZodType<ConfirmedRound> = z.object({
   id: z.string(),
   code: z.string().nullable(),
@@ -33,20 +45,12 @@ const confirmedRoundSchema: z.ZodType<ConfirmedRound> = z.object({
   courseName: z.string(),
   format: z.enum(['singles', 'fourball']),
   currency: z.string(),
-  stakeCents: z.number(),
-  autoPressMode: z.enum(['off', 'standard', 'degenerate']),
-  pressTrigger: z.number(),
-  autoPressTotal: z.boolean(),
-  allowancePct: z.number(),
-  startingHole: z.number(),
+  ...matchRulesShape,
   playersMayScore: z.boolean(),
   joinRole: z.enum(['player', 'viewer']),
   createdAt: z.string(),
   finishedAt: z.string().nullable(),
   cardUpdatedAt: z.string().nullable(),
-  holes: z.array(
-    z.object({number: z.number(), par: z.number(), strokeIndex: z.number()}),
-  ),
   players: z.array(
     z.object({
       id: z.string(),

@@ -15,6 +15,7 @@ import {
 import {storedRoundSchema} from './schema';
 import type {
   ConfirmedRound,
+  Notice,
   PendingOp,
   RoundRecord,
   StoredRound,
@@ -190,6 +191,12 @@ export const roundsSlice = createSlice({
           ],
         };
       });
+    },
+    noticeAdded(state, {payload}: RoundAction<{notice: Notice}>) {
+      const {roundId, notice} = payload;
+      updateRound(state, roundId, ({notices}) => ({
+        notices: [...notices.filter(({id}) => id !== notice.id), notice],
+      }));
     },
     dismissNotice(state, {payload}: RoundAction<{noticeId: string}>) {
       updateRound(state, payload.roundId, ({notices}) => ({

@@ -48,6 +48,7 @@ export type Notice = {id: string} & (
   | {kind: 'finishConflict'; changes: ScoreChange[]}
   | {kind: 'lateScores'; scores: RoundScore[]}
   | {kind: 'termsChanged'; changes: TermChange[]}
+  | {kind: 'duel'; status: 'linked' | 'void'}
 );
 
 export type StoredRound = {
