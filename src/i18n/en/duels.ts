@@ -1,1 +1,164 @@
-export const duels = {};
+export const duels = {
+  title: 'Duels',
+  create: 'Create Duel',
+  join: 'Join Duel',
+  active: 'In play',
+  past: 'Past duels',
+  terms: '%{format} · %{stake} Nassau',
+  needsConnection: 'Duels need a connection to create or join.',
+
+  intro: {
+    title: 'Take on another group',
+    message:
+      'A duel is a second Nassau, your group against theirs, even at a different tee time. You keep one scorecard, and it counts for both games.',
+    steps: {
+      create: {title: 'Set the terms', hint: 'Pick a format and a stake'},
+      share: {title: 'Send the code', hint: 'The other group links its round'},
+      play: {
+        title: 'Play your own round',
+        hint: 'A hole counts once both groups score it',
+      },
+    },
+    finishedTitle: 'No duel this round',
+    finishedMessage: 'Next time, challenge another group before you finish.',
+  },
+
+  formats: {
+    bestBall2: {
+      name: 'Two-man Best Ball',
+      hint: 'A pair from each group. The lower net counts.',
+    },
+    bestBall4: {
+      name: 'Best Ball of Four',
+      hint: 'Four against four. The lowest net counts.',
+    },
+    aggregate2: {
+      name: 'Aggregate Best Two',
+      hint: 'Equal groups. The two lowest nets add up.',
+    },
+  },
+
+  phases: {
+    open: 'Waiting',
+    live: 'In play',
+    underReview: 'Under review',
+    finished: 'Settled',
+    void: 'Void',
+  },
+
+  lineup: {
+    round: 'Your round',
+    inDuel: 'Already in a duel',
+    ownDuel: 'This round created the duel',
+    wrongSize: 'Needs %{required} players. This round has %{count}.',
+    pair: 'Your pair',
+    pairHint: 'These two play the duel for your group.',
+    pairError: 'Pick two players.',
+    notSynced: 'Waiting for this round to sync.',
+    noRoundTitle: 'Start a round first',
+    noRoundMessage:
+      'A duel runs on the scores of a round that you host. Start one, then come back.',
+    allInDuelsMessage:
+      'Every round that you host is already in a duel, and a round takes one.',
+    startRound: 'Start Round',
+  },
+
+  form: {
+    format: 'Format',
+    stake: 'Stake',
+    stakeHint:
+      'One bet moves %{amount} a player: each loser pays each opponent %{stake}.',
+  },
+
+  invitation: {
+    codeLabel: 'Duel code',
+    codeHint: 'The other group’s scorekeeper has it on the Duel tab.',
+    find: 'Find Duel',
+    isRoundCode: 'That link is for a round. Use Join Round on Home.',
+    title: 'You’re challenged',
+    changeCode: 'Change code',
+    fullMessage:
+      'Two groups are already playing this duel. Create one of your own and send them the code.',
+    startOnCourse: 'Start a Round There',
+    noRoundMessage:
+      'You need a round of your own to link. Start one at %{courseName}; its card is filled in for you.',
+    cardDiffers:
+      'Your card differs from theirs on %{holes}. The duel uses their stroke indexes.',
+    startDiffers:
+      'They start on hole %{hole}, and the duel’s bets follow their order.',
+    currencyDiffers: 'The duel is played in %{currency}.',
+  },
+
+  termsCard: {
+    title: 'Terms',
+    course: 'Course',
+    format: 'Format',
+    stake: 'Stake',
+    stakeValue: '%{stake} · moves %{amount} a player',
+    autoPress: 'Auto-press',
+    autoPressValue: '%{mode} · %{trigger} down',
+    autoPressNinesValue: '%{mode} · %{trigger} down · nines only',
+    allowance: 'Handicap allowance',
+    startingHole: 'Starting hole',
+  },
+
+  open: {
+    title: 'Waiting for the other group',
+    caption: 'They tap Duels, then Join Duel, and enter this code.',
+    shareTitle: 'Two Down duel',
+    shareMessage:
+      'We challenge your group at %{courseName}: %{terms}. Duel code: %{code}',
+    cancel: 'Cancel Duel',
+    cancelTitle: 'Cancel this duel?',
+    cancelMessage: 'Its code stops working. Your own round carries on.',
+    keep: 'Keep it',
+  },
+
+  tab: {
+    loadFailedTitle: 'The duel hasn’t loaded yet',
+    loadFailedMessage: 'It appears here as soon as you have a connection.',
+    us: 'Us',
+    them: 'Them',
+    ourGroup: 'Your group · %{side}',
+    theirGroup: 'Their group · %{side}',
+    thru: 'Thru %{count}',
+    notStarted: 'Not started',
+    finished: 'Finished',
+    cardView: 'Card',
+    teamNets: 'Team nets',
+    players: 'Players',
+    spokenNet: '%{group}, hole %{hole}, net %{net}',
+    spokenPickedUp: '%{group}, hole %{hole}, picked up',
+    spokenUnplayed: '%{group}, hole %{hole}, not played',
+    spokenUndecided: 'Hole %{hole}: waiting for both groups',
+    waitingForThem: 'The duel settles when the other group finishes.',
+    waitingForUs: 'The other group has finished. Finish your round to settle.',
+    stale: 'This is the other group’s card as you last saw it.',
+    underReview:
+      'Under review until the reopened round is finished again. Last result: %{net} each for your group.',
+    standing: 'The other group deleted its round. This result stands.',
+    voidTitle: 'Duel void',
+    voidMessage:
+      'The other group deleted its round before the duel was settled, so nobody pays.',
+    caption: 'Duel · %{courseName} · %{date}',
+    share: 'Share duel result',
+  },
+
+  switch: {label: 'Result', round: 'Round', duel: 'Duel'},
+
+  list: {
+    versus: 'v %{names}',
+    code: 'Code %{code}',
+  },
+
+  notices: {
+    linked: {
+      title: 'The duel is on',
+      message: 'Another group has joined. Follow it on the Duel tab.',
+    },
+    void: {
+      title: 'Duel void',
+      message: 'The other group deleted its round, so nobody pays.',
+    },
+  },
+};

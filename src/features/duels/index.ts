@@ -1,0 +1,10 @@
+export {DuelIntro} from './DuelIntro';
+export * from './duelView';
+export {formatDuelTerms} from './labels';
+export {ConnectionNotice, PairPicker, RoundPicker} from './LineupFields';
+export {StartDuelButtons} from './StartDuelButtons';
+export {getTeamCard} from './teamCard';
+export {TermsCard} from './TermsCard';
+export {useDuelView} from './useDuelView';
+export {type Lineup, useLineup} from './useLineup';
+export {useShowDuel} from './useShowDuel';

@@ -1,0 +1,11 @@
+import type {Duel} from 'data/duels';
+import {formatMoney} from 'features/match';
+import {translate} from 'i18n';
+
+/** "Two-man Best Ball · $5 Nassau". */
+export function formatDuelTerms({format, stakeCents, currency}: Duel): string {
+  return translate('duels.terms', {
+    format: translate(`duels.formats.${format}.name`),
+    stake: formatMoney(stakeCents, currency),
+  });
+}
