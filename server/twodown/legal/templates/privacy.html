@@ -1,4 +1,4 @@
-{% extends "document.html" %}
+{% extends "legal/templates/document.html" %}
 {% set title = "Privacy policy" %}
 {% set summary = "No account, no ads and no tracking. We keep what a round needs, and you can delete it from Settings." %}
 {% block sections %}

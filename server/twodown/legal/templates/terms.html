@@ -1,4 +1,4 @@
-{% extends "document.html" %}
+{% extends "legal/templates/document.html" %}
 {% set title = "Terms of use" %}
 {% set summary = "Two Down keeps score. It never holds, collects or pays out money." %}
 {% block sections %}
