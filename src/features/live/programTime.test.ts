@@ -1,4 +1,8 @@
-import {ASSUMED_DELAY_MS, getProgramTimeMs} from './programTime';
+import {
+  ASSUMED_DELAY_MS,
+  getOverlayTimeMs,
+  getProgramTimeMs,
+} from './programTime';
 
 const NOW_MS = Date.parse('2027-01-10T09:41:00Z');
 
@@ -16,3 +20,13 @@ it.each([undefined, 0, NaN, -9.2e18])(
     expect(getProgramTimeMs(time, NOW_MS)).toBe(NOW_MS - ASSUMED_DELAY_MS);
   },
 );
+
+it.each([
+  ['playing', NOW_MS - 11_000],
+  ['loading', NOW_MS - ASSUMED_DELAY_MS],
+  ['reconnecting', Infinity],
+] as const)('gives the overlay its time while %s', (status, expectedTimeMs) => {
+  expect(
+    getOverlayTimeMs({status, playlistUrl: null}, NOW_MS - 11_000, NOW_MS),
+  ).toBe(expectedTimeMs);
+});

@@ -1,0 +1,37 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Radio from 'lucide-react-native/icons/radio';
+import {ScrollView, View} from 'react-native';
+
+import {EmptyState} from 'components/EmptyState';
+import {useBottomPadding} from 'components/Screen/useBottomPadding';
+import {translate} from 'i18n';
+
+import {GoLiveButton} from './GoLiveButton';
+import {useStyles} from './styles';
+
+type Props = {
+  status: 'idle' | 'ended';
+  isFinished: boolean;
+  /** Set for a host who can go live. */
+  onGoLive?: () => void;
+};
+
+export function OffAirNotice({status, isFinished, onGoLive}: Props) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const key = onGoLive
+    ? (`live.host.${status}` as const)
+    : (`live.status.${isFinished ? 'finished' : status}` as const);
+  return (
+    <View style={[styles.tab, {paddingBottom}]}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
+        <EmptyState
+          icon={status === 'idle' && !isFinished ? Radio : Flag}
+          title={translate(`${key}.title`)}
+          message={translate(`${key}.message`)}
+        />
+      </ScrollView>
+      {onGoLive && <GoLiveButton onPress={onGoLive} />}
+    </View>
+  );
+}

@@ -1,3 +1,0 @@
-import type {MountTab} from './tabs';
-
-export const mountStream: MountTab = () => ({});
