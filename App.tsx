@@ -8,6 +8,7 @@ import {ToastHost} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectThemeName} from 'data/redux/preferencesSlice';
+import {EntitlementSync} from 'features/subscription';
 import {Scenes} from 'scenes';
 import {ServicesProvider, type Services} from 'services';
 import {ThemeProvider} from 'theme';
@@ -17,6 +18,7 @@ function ThemedApp() {
     <ThemeProvider name={useAppSelector(selectThemeName)}>
       <Scenes />
       <ToastHost />
+      <EntitlementSync />
     </ThemeProvider>
   );
 }

@@ -38,6 +38,12 @@ const webServer = [
   },
   {name: 'worker', command: commands.WORKER, env: serverEnvironment},
   {
+    name: 'in-memory api',
+    command: commands.IN_MEMORY_API,
+    url: `${IN_MEMORY_API_URL}/health`,
+    env: {PORT: String(IN_MEMORY_API_PORT)},
+  },
+  {
     name: 'preview',
     command: `vite build ${commands.PREVIEW_CONFIG} --logLevel warn && vite preview ${commands.PREVIEW_CONFIG} --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`,
     url: PREVIEW_URL,

@@ -5,3 +5,4 @@
 @import './scorecard.css';
 @import './presses.css';
 @import './chat.css';
+@import './legal.css';
