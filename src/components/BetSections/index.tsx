@@ -3,6 +3,7 @@ import {FlatList, View} from 'react-native';
 
 import {useBottomPadding} from 'components/Screen/useBottomPadding';
 import {type Bet, type Segment, SEGMENTS} from 'domain/nassau';
+import {formatBetName} from 'features/match';
 
 import {SegmentHeader} from './SegmentHeader';
 import {useStyles} from './styles';
@@ -76,7 +77,8 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
           />
         );
       case 'bet':
-        return <View style={styles.cardBody}>{renderBet(item.bet)}</View>;
+        return (
+          <View role="group" aria-label={formatBetName(item.bet)} style={styles.cardBody}>{renderBet(item.bet)}</View>);
       case 'footer':
         return <View style={[styles.cardBody, styles.cardBottom]} />;
     }

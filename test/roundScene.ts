@@ -1,0 +1,54 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {evaluateRound} from 'domain/nassau';
+
+import {buildSnapshot, ROUND_ID} from './factories';
+import {type RenderOptions, renderScene} from './renderScene';
+
+/** Builds the snapshot overrides of a round that was finished on `holeWinners`. */
+export function buildFinish(holeWinners: string) {
+  const result = evaluateRound(buildSnapshot({holeWinners}));
+  const finishedAt = new Date().toISOString();
+  return {
+    holeWinners,
+    status: 'finished' as const,
+    finishedAt,
+    settlement: {
+      earlyEnd: null,
+      netCentsByPlayer: result.netCentsByPlayer,
+      lines: result.settlementLines,
+      computedAt: finishedAt,
+    },
+  };
+}
+
+/** Renders a scene of the round that `buildSnapshot(overrides)` builds. */
+export function renderRound(
+  overrides: Parameters<typeof buildSnapshot>[0] = {},
+  {
+    scene = 'Round',
+    ...options
+  }: RenderOptions & {scene?: 'Round' | 'Viewer' | 'Settlement'} = {},
+) {
+  return renderScene(
+    scene,
+    {roundId: ROUND_ID},
+    {...options, rounds: [buildSnapshot(overrides)]},
+  );
+}
+
+/** Waits for a button, which a sheet presents a moment later, and presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+export function openTab(name: string): void {
+  fireEvent.press(screen.getByRole('tab', {name}));
+}
+
+/** Taps keys of the entry panel by their labels, such as "Alex 4". */
+export function tapKeys(...names: string[]): void {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('radio', {name}));
+  }
+}
