@@ -78,7 +78,13 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
         );
       case 'bet':
         return (
-          <View role="group" aria-label={formatBetName(item.bet)} style={styles.cardBody}>{renderBet(item.bet)}</View>);
+          <View
+            role="group"
+            aria-label={formatBetName(item.bet)}
+            style={styles.cardBody}>
+            {renderBet(item.bet)}
+          </View>
+        );
       case 'footer':
         return <View style={[styles.cardBody, styles.cardBottom]} />;
     }

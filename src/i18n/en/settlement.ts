@@ -4,6 +4,7 @@ export const settlement = {
   shareFailed: 'The picture could not be shared. Try again.',
   brand: 'Scored with Two Down',
   showScorecard: 'Show the scorecard',
+  kinds: {round: 'Round', duel: 'Duel'},
   everyBet: 'Every bet',
   rematch: 'Rematch',
   reopen: 'Reopen Hole',

@@ -11,22 +11,28 @@ import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
+import {ResultImage} from 'components/ResultImage';
 import {Screen} from 'components/Screen';
+import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {getLastScoredHole} from 'features/match';
 import {translate} from 'i18n';
+import {DuelTab} from 'scenes/duel';
 import {RoundBanners} from 'scenes/round/status/RoundBanners';
+import {formatDate} from 'utils/dates';
 
 import {ReopenSheet} from './ReopenSheet';
-import {ResultImage} from './ResultImage';
 import {useStyles} from './styles';
 import {useSettlementViewModel} from './useSettlementViewModel';
+
+const SETTLEMENT_KINDS = ['round', 'duel'] as const;
 
 export function SettlementScreen() {
   const styles = useStyles();
   const viewModel = useSettlementViewModel();
   const {round, match} = viewModel;
   const [isReopening, setReopening] = useState(false);
+  const [kind, setKind] = useState<'round' | 'duel'>('round');
 
   const header = (
     <>
@@ -55,6 +61,29 @@ export function SettlementScreen() {
             onPress={() => viewModel.showRound()}
           />
         </EmptyState>
+      </Screen>
+    );
+  }
+
+  const duelSwitch = round.duel && (
+    <View style={styles.duelSwitch}>
+      <SegmentedControl
+        label={translate('settlement.title')}
+        options={SETTLEMENT_KINDS.map(value => ({
+          value,
+          label: translate(`settlement.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+    </View>
+  );
+
+  if (round.duel && kind === 'duel') {
+    return (
+      <Screen isScrollable={false} header={header}>
+        {duelSwitch}
+        <DuelTab roundId={round.id} isActive />
       </Screen>
     );
   }
@@ -92,14 +121,15 @@ export function SettlementScreen() {
 
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
+      {duelSwitch}
       <BetList
         match={match}
         header={
           <>
             <ResultImage
-              ref={viewModel.imageView}
-              round={round}
+              ref={viewModel.imageRef}
               match={match}
+              caption={`${round.courseName} · ${formatDate(round.createdAt)}`}
             />
             <Text role="heading" variant="heading" style={styles.listTitle}>
               {translate('settlement.everyBet')}

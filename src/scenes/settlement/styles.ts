@@ -1,16 +1,8 @@
 import {createStyles, spacing} from 'theme';
 
-export const useStyles = createStyles(({colors}) => ({
+export const useStyles = createStyles(() => ({
   banners: {gap: 6, paddingHorizontal: spacing.md},
-  // The image has its own margin and background, so it cancels the list's padding.
-  imageFrame: {margin: -spacing.md},
-  image: {gap: 10, padding: spacing.md, backgroundColor: colors.background},
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
+  duelSwitch: {paddingHorizontal: spacing.md, paddingTop: spacing.xs},
   listTitle: {marginTop: spacing.xs, marginLeft: spacing.xs},
   actions: {flexDirection: 'row', gap: spacing.sm},
   action: {flex: 1},

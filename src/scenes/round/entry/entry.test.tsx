@@ -21,7 +21,12 @@ function receiveScore(fakeApi: FakeApi, overrides: Partial<RoundScore>) {
   const updatedAt = new Date(Date.now() + 60_000).toISOString();
   const scores = [buildRoundScore({updatedAt, ...overrides})];
   act(() =>
-    fakeApi.emit({type: 'score', revision: 2, scores, cardUpdatedAt: updatedAt}),
+    fakeApi.emit({
+      type: 'score',
+      revision: 2,
+      scores,
+      cardUpdatedAt: updatedAt,
+    }),
   );
 }
 

@@ -7,26 +7,26 @@ import {PlayerNets} from 'components/PlayerNets';
 import {SettlementCard} from 'components/SettlementCard';
 import {Text} from 'components/Text';
 import {WhoPaysWhom} from 'components/WhoPaysWhom';
-import type {LoadedRound} from 'features/scoring/RoundProvider';
+import type {Match} from 'features/match';
 import {translate} from 'i18n';
-import {formatDate} from 'utils/dates';
 
 import {useStyles} from './styles';
 
-/** The part of the settlement that Share result captures. */
-export function ResultImage({
-  ref,
-  round,
-  match,
-}: LoadedRound & {ref: Ref<View>}) {
+type Props = {
+  /** The view to capture; see `useShareResult`. */
+  ref: Ref<View>;
+  match: Match;
+  /** Where and when, such as "Cedar Ridge · Jan 10". */
+  caption: string;
+};
+
+/** A settled match, as the screen shows it and as Share result captures it. */
+export function ResultImage({ref, match, caption}: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.imageFrame}>
+    <View style={styles.frame}>
       <View ref={ref} collapsable={false} style={styles.image}>
-        <SettlementCard
-          match={match}
-          caption={`${round.courseName} · ${formatDate(round.createdAt)}`}
-        />
+        <SettlementCard match={match} caption={caption} />
         <WhoPaysWhom match={match} />
         <Card>
           <PlayerNets match={match} />
