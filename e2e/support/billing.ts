@@ -1,6 +1,14 @@
 import {expect, type Page} from '@playwright/test';
 
-import type {FakeBilling, FakeBillingOptions} from 'test/fakeBilling';
+import {unwrapResponse} from 'data/api/client';
+import type {StoreEntitlement} from 'services/billing';
+import {
+  createFakeEntitlement,
+  type FakeBilling,
+  type FakeBillingOptions,
+} from 'test/fakeBilling';
+
+import type {ApiDevice} from './api';
 
 declare global {
   interface Window {
@@ -32,4 +40,12 @@ export async function startSubscribed(
   const response = await responsePromise;
   await response.finished();
   expect(response.status()).toBe(200);
+}
+
+/** Sends a purchase for a device that works over HTTP. By default it is an active one. */
+export function subscribeDevice(
+  {client}: ApiDevice,
+  body: StoreEntitlement = createFakeEntitlement('active'),
+) {
+  return unwrapResponse(client.POST('/billing/purchases', {body}));
 }
