@@ -11,7 +11,7 @@ from sqlalchemy import text
 from dev.billing import create_fake_verifiers
 from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.settings import DevSettings
-from tests.factories import register_phone
+from tests.factories import create_round, join_round, register_phone
 from tests.servers import serve_app
 from twodown.app import create_app
 from twodown.context import Integrations
@@ -99,6 +99,27 @@ def create_phone(app):
 @pytest.fixture
 async def host(create_phone):
     return await create_phone()
+
+
+@pytest.fixture
+async def golf_round(host):
+    """A Singles round in which players may score."""
+    return await create_round(host, playersMayScore=True)
+
+
+@pytest.fixture
+async def player(create_phone, golf_round):
+    """A phone that has claimed the round's second player."""
+    phone = await create_phone()
+    await join_round(phone, golf_round, player_index=1, display_name="Bo")
+    return phone
+
+
+@pytest.fixture
+async def viewer(create_phone, golf_round):
+    phone = await create_phone()
+    await join_round(phone, golf_round, display_name="Eve")
+    return phone
 
 
 @pytest.fixture

@@ -145,3 +145,9 @@ async def finish_round(host, golf_round, early_end="void"):
 async def post_message(phone, golf_round, text="Nice putt", **overrides):
     body = {"id": create_id(), "text": text, **overrides}
     return await phone.post(f"/rounds/{golf_round['id']}/chat", json=body)
+
+
+async def report_new_message(phone, golf_round):
+    message = read_json(await post_message(phone, golf_round))
+    body = {"id": create_id(), "targetType": "message", "targetId": message["id"]}
+    return await phone.post(f"/rounds/{golf_round['code']}/reports", json=body)

@@ -1,7 +1,10 @@
-"""The production entry point of the API: `uvicorn --factory twodown.main:create_production_app`."""
+"""The production entry point of the API: `python -m twodown.main`. It runs one process."""
 
+import argparse
+import os
 from urllib.parse import urlsplit
 
+import uvicorn
 from fastapi import FastAPI
 from pydantic import ValidationError
 
@@ -41,5 +44,26 @@ def configure_production() -> tuple[Settings, Integrations]:
     return settings, Integrations(purchase_verifiers=create_purchase_verifiers(settings))
 
 
-def create_production_app() -> FastAPI:
-    return create_app(*configure_production())
+def serve_app(app: FastAPI) -> None:
+    parser = argparse.ArgumentParser(description="Serve the Two Down API.")
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    arguments = parser.parse_args()
+    uvicorn.run(
+        app,
+        host=arguments.host,
+        port=arguments.port,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        # No proxy is trusted unless it is named; uvicorn's own default trusts loopback.
+        forwarded_allow_ips=os.environ.get("FORWARDED_ALLOW_IPS", ""),
+        timeout_graceful_shutdown=20,
+        # Clients send nothing, and a compressor for each socket costs more memory than the socket.
+        ws_max_size=1024,
+        ws_per_message_deflate=False,
+    )
+
+
+if __name__ == "__main__":
+    serve_app(create_app(*configure_production()))

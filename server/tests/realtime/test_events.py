@@ -3,7 +3,6 @@ import pytest
 from tests.factories import (
     build_operation,
     build_score,
-    create_round,
     finish_round,
     join_round,
     patch_round,
@@ -11,11 +10,6 @@ from tests.factories import (
     put_scores,
 )
 from tests.servers import open_socket, receive_event
-
-
-@pytest.fixture
-async def golf_round(host):
-    return await create_round(host, playersMayScore=True)
 
 
 @pytest.fixture
@@ -70,9 +64,7 @@ async def test_viewers_event_names_a_viewer_who_joins(create_phone, golf_round, 
     assert event["revision"] == golf_round["revision"]
 
 
-async def test_state_event_announces_a_late_score(host, create_phone, golf_round, viewer_socket):
-    player = await create_phone()
-    await join_round(player, golf_round, player_index=1)
+async def test_state_event_announces_a_late_score(host, player, golf_round, viewer_socket):
     finished_round = await finish_round(host, golf_round)
 
     await put_scores(player, golf_round, build_score(golf_round))
