@@ -1,13 +1,5 @@
-import {createStyles, fonts, MIN_TARGET_SIZE, spacing} from 'theme';
+import {createStyles, fonts} from 'theme';
 
 export const useStyles = createStyles(() => ({
-  input: {
-    minHeight: 68,
-    // Balances the paste button, so that the code is centred in the field.
-    marginLeft: MIN_TARGET_SIZE + spacing.sm,
-    fontFamily: fonts.black,
-    fontSize: 28,
-    letterSpacing: 4,
-    textAlign: 'center',
-  },
+  input: {minHeight: 64, fontFamily: fonts.black, fontSize: 24, letterSpacing: 3},
 }));

@@ -6,7 +6,7 @@ export const home = {
   duels: 'Duels',
   emptyTitle: 'No rounds yet',
   emptyMessage:
-    'Add your group and tee off. Strokes, presses and who pays whom take care of themselves.',
+    'Add your group and tee off. We’ll keep track of strokes, presses and money.',
   startRound: 'Start Round',
   roles: {host: 'In play', player: 'Joined', viewer: 'Watching'},
   statuses: {finished: 'Finished', active: 'Unfinished'},

@@ -14,9 +14,9 @@ export const howItWorks = {
   },
   status: {
     title: 'Read the board',
-    up: 'Side A has won two more holes than B.',
+    up: 'A leads by two holes.',
     allSquare: 'All square: nobody leads.',
-    closed: 'B was 3 up with 2 to play, so the bet is over.',
+    closed: 'B has won: 3 up with only 2 holes left to play.',
     pending: 'The bet hasn’t started.',
   },
   press: {
@@ -31,7 +31,7 @@ export const howItWorks = {
     off: 'Only when the scorekeeper taps Press.',
     standard: 'By themselves, at most one a hole.',
     degenerate:
-      'On every bet that qualifies, presses on presses included. It adds up fast.',
+      'On every bet that qualifies, several to a hole. It adds up fast.',
   },
   settle: {
     title: 'Settle on 18',

@@ -1,7 +1,7 @@
 export const join = {
   title: 'Join Round',
   headline: 'Got a code?',
-  intro: 'Type it in or paste the link. No account needed.',
+  intro: 'Type it, or paste the link. You don’t need an account to play or watch.',
   code: 'Code',
   paste: 'Paste',
   codeErrors: {

@@ -5,7 +5,7 @@ export const setup = {
   next: 'Next: Match Rules',
   start: 'Start',
   list: '%{others} and %{last}',
-  rematchNote: 'Filled in from your last round. Change anything you like.',
+  rematchNote: 'Same course, players and rules. Change anything you like.',
   duelNote: 'This round uses the duel’s course. You join the duel next.',
   discard: {
     title: 'Discard this round?',
@@ -40,7 +40,7 @@ export const setup = {
       par: 'Hole %{number} par',
       strokeIndex: 'Hole %{number} stroke index',
     },
-    hint: 'Type down a column and the cursor moves on by itself. After index 1, tap Next.',
+    hint: 'The cursor moves on as you type. After an index of 1, use the keyboard’s Next key.',
     paste: {par: 'Paste pars', strokeIndex: 'Paste indexes'},
     pasteErrors: {
       empty: 'Copy a row of numbers from the course’s card first.',
@@ -76,7 +76,7 @@ export const setup = {
     modeHints: {
       off: 'No press opens by itself.',
       standard:
-        'At most one new press a hole, when a side goes %{trigger} down.',
+        'At most one new press a hole, at %{trigger} down.',
       degenerate:
         'Every bet that goes %{trigger} down is pressed, so several can open on one hole.',
     },
@@ -85,8 +85,8 @@ export const setup = {
     pressTrigger: 'Press trigger',
     pressTriggerHint: 'Holes down',
     autoPressTotal: 'Auto-press the total',
-    autoPressTotalOn: 'Both nines and the 18-hole bet',
-    autoPressTotalOff: 'Only the two nines are pressed',
+    autoPressTotalOn: 'As well as the two nines',
+    autoPressTotalOff: 'Only the nines are pressed',
     allowance: 'Handicap allowance',
     allowanceHint: '%{percent}% is usual for 4-Ball',
     allowanceSingles: 'Always full handicaps in Singles',

@@ -2,7 +2,7 @@ export const share = {
   title: 'Share',
   codeLabel: 'Code %{characters}',
   qrLabel: 'QR code of the link',
-  caption: 'Scan to watch in the app or any browser. No account needed.',
+  caption: 'Scan to watch in the app or any browser.',
   copy: 'Copy link',
   copied: 'Link copied',
   send: 'Send',
@@ -25,7 +25,7 @@ export const share = {
   access: 'The code lets people',
   joinRoles: {player: 'Play or watch', viewer: 'Watch only'},
   joinRoleHints: {
-    player: 'Someone in your group can join as their player and see every tab.',
+    player: 'Your group can join as their players.',
     viewer: 'Everyone new joins as a viewer. Players who have joined stay.',
   },
   members: {

@@ -1,17 +1,5 @@
-import {createStyles, radius, spacing} from 'theme';
+import {createStyles, spacing} from 'theme';
 
-export const useStyles = createStyles(({colors}) => ({
+export const useStyles = createStyles(() => ({
   card: {gap: spacing.lg, paddingTop: spacing.xl},
-  options: {gap: spacing.sm},
-  option: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 6,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1.5,
-  },
-  selectedOption: {
-    backgroundColor: colors.accentTint,
-    borderColor: colors.accentBorder,
-  },
 }));

@@ -10,6 +10,7 @@ import {showToast} from 'components/Toast';
 import {hasErrorCode} from 'data/api/ApiError';
 import {getErrorText} from 'data/api/errorText';
 import type {RoundSnapshot} from 'data/api/types';
+import {useFindDuel} from 'data/duels';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectDisplayName, setDisplayName} from 'data/redux/preferencesSlice';
 import {fetchSnapshot, joinRound} from 'data/redux/rounds';
@@ -36,6 +37,7 @@ function hasPlayerChoice(round: RoundSnapshot): boolean {
 export function useJoinViewModel(initialCode = '') {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const findDuel = useFindDuel();
   const savedName = useAppSelector(selectDisplayName);
   const [candidate, setCandidate] = useState<Candidate>();
   const {control, handleSubmit, setError, setFocus} = useForm({
@@ -75,6 +77,8 @@ export function useJoinViewModel(initialCode = '') {
         setCandidate({round, displayName});
       } else if (round) {
         await enterRound({round, displayName});
+      } else if (await findDuel(code)) {
+        navigation.navigate('DuelJoin', {code});
       } else {
         setError('code', {message: translate('errors.round_not_found')});
       }

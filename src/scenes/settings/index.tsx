@@ -5,6 +5,7 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectThemeName, setThemeName} from 'data/redux/preferencesSlice';
+import {LegalLinks, PlanSection} from 'features/subscription';
 import {translate} from 'i18n';
 
 import {DeleteDataSection} from './DeleteDataSection';
@@ -35,8 +36,10 @@ export function SettingsScene() {
       <Card title={translate('settings.profile')}>
         <DisplayNameField />
       </Card>
+      <PlanSection />
       <StoredListsSection />
       <DeleteDataSection />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -20,7 +20,9 @@ export function PlayerRow({slotIndex, number, nextSlotIndex}: Props) {
   const styles = useStyles();
   const {control, setFocus} = useRoundFormContext();
   const name = toTextFieldProps(
-    useController({control, name: `players.${slotIndex}.name`}),
+    useController({control, name: `players.${slotIndex}.name`,
+// A change here can also resolve another player's duplicate name.
+rules: {deps: 'players'}}),
   );
   const handicap = toTextFieldProps(
     useController({control, name: `players.${slotIndex}.handicap`}),

@@ -23,7 +23,7 @@ export const useCardStyles = createStyles(({colors}) => ({
   nineColumns: {flexDirection: 'row', gap: spacing.lg},
   nineColumn: {flex: 1, gap: spacing.xs},
   holeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  holeNumber: {width: 26},
+  holeNumber: {width: 26, paddingRight: 2},
   input: {
     flex: 1,
     minWidth: 0,
