@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {evaluateRound} from 'domain/nassau';
 
@@ -39,7 +39,8 @@ export function renderRound(
 
 /** Waits for a button, which a sheet presents a moment later, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
 }
 
 export function openTab(name: string): void {

@@ -99,6 +99,11 @@ export function describeNotice(notice: Notice, round: NamedRound): NoticeText {
           translate('round.notices.reopenToEnter'),
         ],
       };
+    case 'duel':
+      return {
+        title: translate(`duels.notices.${notice.status}.title`),
+        lines: [translate(`duels.notices.${notice.status}.message`)],
+      };
     case 'termsChanged':
       return {
         title: translate('round.notices.termsChanged'),

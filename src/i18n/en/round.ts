@@ -133,6 +133,7 @@ export const round = {
     endEarlyTitle: 'End the round early?',
     endEarlyMessage:
       'Closed bets pay either way. What happens to the unfinished ones?',
+    unfinishedBets: 'Unfinished bets',
     options: {void: 'Void them', pay: 'Pay as they stand'},
     confirmEndEarly: 'End round and settle',
     keepPlaying: 'Keep playing',

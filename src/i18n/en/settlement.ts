@@ -4,7 +4,6 @@ export const settlement = {
   shareFailed: 'The picture could not be shared. Try again.',
   brand: 'Scored with Two Down',
   showScorecard: 'Show the scorecard',
-  kinds: {round: 'Round', duel: 'Duel'},
   everyBet: 'Every bet',
   rematch: 'Rematch',
   reopen: 'Reopen Hole',

@@ -19,7 +19,7 @@ export function RoundScreen({target, isViewerMode = false}: Props) {
   const styles = useStyles();
   const isCompact = useIsCompact();
   const viewModel = useRoundViewModel(target, isViewerMode);
-  const {round, match} = viewModel;
+  const {round, scoreboardMatch} = viewModel;
   const selectTab = useStableCallback(viewModel.selectTab);
   return (
     <FinishProvider>
@@ -35,7 +35,7 @@ export function RoundScreen({target, isViewerMode = false}: Props) {
         }>
         <View style={styles.top}>
           {viewModel.isScoreboardVisible && (
-            <Scoreboard match={match} isCompact={isCompact} />
+            <Scoreboard match={scoreboardMatch} isCompact={isCompact} />
           )}
           <RoundBanners roundId={round.id} />
         </View>

@@ -71,6 +71,7 @@ describe('a player', () => {
     fakeApi.on('PUT /rounds/:id/scores', () =>
       buildErrorResponse(409, 'round_finished'),
     );
+    fakeApi.on('GET /rounds/:code', () => buildSnapshot({role: 'player'}));
 
     tapKeys('Sam 5');
 

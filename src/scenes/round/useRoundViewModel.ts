@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {showToast} from 'components/Toast';
 import {useRoundSync} from 'data/redux/rounds';
+import {useDuelView} from 'features/duels';
 import {isOnAir} from 'features/live/liveState';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
@@ -30,15 +31,15 @@ export function useRoundViewModel(target: RoundTarget, isViewerMode: boolean) {
     }
   });
 
-  const isLive = isOnAir(round.live);
+  const duelMatch = useDuelView(round)?.match;
   return {
     round,
-    match,
+    scoreboardMatch: (selectedTab === 'duel' && duelMatch) || match,
     tabKeys,
     selectedTab,
-    isLive,
+    isLive: isOnAir(round.live),
     // The video runs behind the card, so the scoreboard would give away the putt.
-    isScoreboardVisible: !(isLive && selectedTab === 'stream'),
+    isScoreboardVisible: !(round.live && selectedTab === 'stream'),
     selectTab: (tab: TabKey) => setSelection({target, tab}),
   };
 }

@@ -13,19 +13,17 @@ import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {ResultImage} from 'components/ResultImage';
 import {Screen} from 'components/Screen';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {getLastScoredHole} from 'features/match';
 import {translate} from 'i18n';
 import {DuelTab} from 'scenes/duel';
+import {SettlementSwitch} from 'scenes/duel/SettlementSwitch';
 import {RoundBanners} from 'scenes/round/status/RoundBanners';
 import {formatDate} from 'utils/dates';
 
 import {ReopenSheet} from './ReopenSheet';
 import {useStyles} from './styles';
 import {useSettlementViewModel} from './useSettlementViewModel';
-
-const SETTLEMENT_KINDS = ['round', 'duel'] as const;
 
 export function SettlementScreen() {
   const styles = useStyles();
@@ -67,15 +65,7 @@ export function SettlementScreen() {
 
   const duelSwitch = round.duel && (
     <View style={styles.duelSwitch}>
-      <SegmentedControl
-        label={translate('settlement.title')}
-        options={SETTLEMENT_KINDS.map(value => ({
-          value,
-          label: translate(`settlement.kinds.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      <SettlementSwitch round={round} value={kind} onChange={setKind} />
     </View>
   );
 

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {trigger} from 'react-native-haptic-feedback';
 
 import type {RoundScore} from 'data/api/types';
@@ -76,9 +76,16 @@ describe('the entry panel', () => {
   });
 
   it('withdraws Undo once another phone overwrites that score', async () => {
-    const {fakeApi} = await renderRound();
-    tapKeys('Alex 5', 'Sam 6');
-    fakeApi.on('PUT /rounds/:id/scores', ({body}) => body);
+    const {fakeApi, getState} = await renderRound({scores: [{}]});
+    fakeApi.on('PUT /rounds/:id/scores', ({body}) => ({
+      ...(body as object),
+      revision: 1,
+    }));
+    tapKeys('Sam 6');
+    await waitFor(() =>
+      expect(selectSyncStatus(getState(), ROUND_ID)).toBe('synced'),
+    );
+    expect(screen.getByRole('button', {name: 'Undo'})).toBeVisible();
 
     receiveScore(fakeApi, {playerId: SAM.id, gross: 4});
 

@@ -49,10 +49,10 @@ it('settles nothing and shows the change when the card differs on the server', a
       ? {...score, gross: 3, updatedAt: new Date().toISOString()}
       : score,
   );
-  fakeApi.on('POST /rounds/:id/finish', () =>
-    buildErrorResponse(409, 'card_changed'),
-  );
-  fakeApi.on('GET /rounds/:code', () => buildSnapshot({revision: 2, scores}));
+  fakeApi.on('POST /rounds/:id/finish', () => {
+    fakeApi.on('GET /rounds/:code', () => buildSnapshot({revision: 2, scores}));
+    return buildErrorResponse(409, 'card_changed');
+  });
 
   await pressButton('Finish Round');
 

@@ -3,7 +3,9 @@ import {ScrollView} from 'react-native';
 
 import {useBottomPadding} from 'components/Screen/useBottomPadding';
 import {SegmentCard} from 'components/SegmentCard';
+import {sortBySide} from 'features/match';
 import {type LoadedRound, useLoadedRound} from 'features/scoring/RoundProvider';
+import {StrokesCard} from 'features/setup/fields/StrokesCard';
 
 import {RulesCard} from './RulesCard';
 import {useStyles} from './styles';
@@ -23,6 +25,10 @@ const MatchSummary = memo(function MatchSummaryView({
         .map(bet => (
           <SegmentCard key={bet.key} match={match} baseBet={bet} />
         ))}
+      <StrokesCard
+        players={sortBySide(round.players)}
+        allowancePct={round.allowancePct}
+      />
       <RulesCard round={round} />
     </ScrollView>
   );

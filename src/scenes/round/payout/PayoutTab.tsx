@@ -4,12 +4,8 @@ import {View} from 'react-native';
 
 import {BetList} from 'components/BetList';
 import {Button} from 'components/Button';
-import {Card} from 'components/Card';
-import {Divider} from 'components/Divider';
-import {PlayerNets} from 'components/PlayerNets';
-import {Text} from 'components/Text';
-import {getCentsPerBet} from 'domain/nassau';
-import {formatMoney, formatSettlement, type Match} from 'features/match';
+import {NetCard} from 'components/NetCard';
+import type {Match} from 'features/match';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
 
@@ -17,42 +13,6 @@ import {Dock} from '../Dock';
 import {useFinishRound} from '../finish/FinishProvider';
 import {ResultDock} from '../finish/ResultDock';
 import {useStyles} from './styles';
-
-function NetCard({match}: {match: Match}) {
-  const {isFinished, result} = match;
-  const hasLiveBets =
-    !isFinished && result.bets.some(bet => bet.status === 'live');
-  const centsPerBet = getCentsPerBet(
-    result.stakeCents,
-    result.playerIdsBySide.B.length,
-  );
-  return (
-    <Card
-      title={translate(
-        isFinished ? 'round.payout.finalNet' : 'round.payout.runningNet',
-      )}>
-      <PlayerNets match={match} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {translate('round.payout.perBet', {
-          amount: formatMoney(centsPerBet, match.currency),
-        })}
-      </Text>
-      {hasLiveBets && (
-        <>
-          <Divider />
-          <View>
-            <Text variant="caption" color="textSecondary" align="center">
-              {translate('round.payout.projected')}
-            </Text>
-            <Text variant="strong" color="gold" align="center">
-              {formatSettlement({...match, earlyEnd: 'pay'})}
-            </Text>
-          </View>
-        </>
-      )}
-    </Card>
-  );
-}
 
 const Payout = memo(function PayoutView({
   match,

@@ -16,7 +16,10 @@ export function NoticeCard({notice}: {notice: Notice}) {
   const dispatch = useAppDispatch();
   const {round} = useLoadedRound();
   const {title, lines} = describeNotice(notice, round);
-  const isProblem = notice.kind !== 'termsChanged';
+  const isProblem =
+    notice.kind === 'duel'
+      ? notice.status === 'void'
+      : notice.kind !== 'termsChanged';
   return (
     <View style={[styles.notice, isProblem && styles.problem]}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
