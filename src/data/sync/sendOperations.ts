@@ -6,6 +6,7 @@ import {
   handleLostAccess,
   LOST_ACCESS_CODES,
   receiveSnapshot,
+  requestSnapshot,
 } from 'data/redux/rounds/requests';
 import {roundActions} from 'data/redux/rounds/slice';
 import type {PendingOp, Round, RoundRecord} from 'data/redux/rounds/types';
@@ -17,21 +18,13 @@ type Target = Pick<Round, 'id' | 'code'>;
 type ScoreOperation = Extract<PendingOp, {type: 'score'}>;
 type HostOperation = Exclude<PendingOp, {type: 'score'}>;
 
-/** Bypasses react-query, which could answer with a request older than the write. */
-function fetchFreshSnapshot({client}: Api, {code}: Target) {
-  return unwrapResponse(
-    client.GET('/rounds/{code}', {params: {path: {code: code ?? ''}}}),
-  );
-}
-
-/** Sends a write and returns a snapshot that includes it, or null once deleted. */
+/** Sends a write, and returns the snapshot if the route answers with one. */
 async function requestHostOperation(
-  api: Api,
-  round: Target,
+  {client}: Api,
+  roundId: string,
   operation: HostOperation,
 ): Promise<RoundSnapshot | null> {
-  const {client} = api;
-  const params = {path: {roundId: round.id}};
+  const params = {path: {roundId}};
   const operationId = operation.id;
   switch (operation.type) {
     case 'create':
@@ -48,7 +41,7 @@ async function requestHostOperation(
           : '/rounds/{roundId}/presses/cancel';
       const body = {...operation.payload, operationId};
       await unwrapResponse(client.POST(path, {params, body}));
-      return fetchFreshSnapshot(api, round);
+      return null;
     }
     case 'finish': {
       const body = {...operation.payload, operationId};
@@ -106,12 +99,14 @@ function sendHostOperation(
 ): AppThunk<Promise<void>> {
   const roundId = round.id;
   return async (dispatch, _getState, {api}) => {
-    const snapshot = await requestHostOperation(api, round, operation);
-    if (snapshot) {
-      dispatch(roundActions.operationAccepted({roundId, operation, snapshot}));
-    } else {
+    const response = await requestHostOperation(api, roundId, operation);
+    if (operation.type === 'delete') {
       dispatch(removeRound(roundId));
+      return;
     }
+    const snapshot =
+      response ?? (await dispatch(requestSnapshot(round.code ?? '')));
+    dispatch(roundActions.operationAccepted({roundId, operation, snapshot}));
   };
 }
 
@@ -123,13 +118,15 @@ function handleRefusal(
 ): AppThunk<Promise<void>> {
   const roundId = round.id;
   const [operation] = operations;
-  return async (dispatch, _getState, {api}) => {
+  return async dispatch => {
     const hasLostAccess =
       operation?.type === 'create' || LOST_ACCESS_CODES.includes(code);
     if (hasLostAccess && dispatch(handleLostAccess(roundId, code))) {
       return;
     }
-    dispatch(receiveSnapshot(await fetchFreshSnapshot(api, round)));
+    dispatch(
+      receiveSnapshot(await dispatch(requestSnapshot(round.code ?? ''))),
+    );
     if (operation?.type === 'finish' && code === 'card_changed') {
       dispatch(roundActions.finishConflicted({roundId, operation}));
     } else {

@@ -35,4 +35,8 @@ export const errors = {
   duel_changed:
     'The other group has just changed its round. Check the terms and join again.',
   duel_linked: 'Another group has already joined, so the duel is on.',
+  live_capacity_reached:
+    'Too many rounds are live right now. Try again in a few minutes.',
+  already_live:
+    'This phone is still live in another round. Try again in 2 minutes.',
 };

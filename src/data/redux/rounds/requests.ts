@@ -7,6 +7,7 @@ import type {RoundSnapshot, Schemas} from 'data/api/types';
 import type {AppThunk} from '../store';
 import {loadRound, removeRound} from './archive';
 import {isBeingDeleted} from './record';
+import {isRolledBack} from './rollback';
 import {selectRoundRecord} from './selectors';
 import {roundActions} from './slice';
 
@@ -25,15 +26,30 @@ export function getRoundQueryKey(roundId: string) {
   return ['round', roundId] as const;
 }
 
+/** Always sends a new request, so the result includes every write acknowledged so far. */
+export function requestSnapshot(
+  code: string,
+): AppThunk<Promise<RoundSnapshot>> {
+  return async (dispatch, getState, {api}) => {
+    const known = getState().rounds.records.find(
+      ({round}) => round.code === code,
+    );
+    const snapshot = await unwrapResponse(
+      api.client.GET('/rounds/{code}', {params: {path: {code}}}),
+    );
+    if (known && isRolledBack(known.confirmed, snapshot)) {
+      dispatch(roundActions.rollbackDetected(snapshot));
+    }
+    return snapshot;
+  };
+}
+
 /** Fetches a round by its code, without storing it on this phone. */
 export function fetchSnapshot(code: string): AppThunk<Promise<RoundSnapshot>> {
-  return (_dispatch, _getState, {api, queryClient}) =>
+  return (dispatch, _getState, {queryClient}) =>
     queryClient.fetchQuery({
       queryKey: ['snapshot', code],
-      queryFn: () =>
-        unwrapResponse(
-          api.client.GET('/rounds/{code}', {params: {path: {code}}}),
-        ),
+      queryFn: () => dispatch(requestSnapshot(code)),
       staleTime: 0,
       gcTime: 0,
       retry: false,

@@ -12,6 +12,7 @@ import {
   toConfirmedRound,
   toStoredRound,
 } from './record';
+import {buildLostScoreOperations} from './rollback';
 import {storedRoundSchema} from './schema';
 import type {
   ConfirmedRound,
@@ -116,6 +117,18 @@ export const roundsSlice = createSlice({
       updateRound(state, snapshot.id, record =>
         receiveSnapshot(record, snapshot),
       );
+    },
+    rollbackDetected(state, {payload: snapshot}: PayloadAction<RoundSnapshot>) {
+      const confirmed = toConfirmedRound(snapshot);
+      updateRound(state, snapshot.id, record => {
+        const lostOperations = record.confirmed.membership?.canScore
+          ? buildLostScoreOperations(record.confirmed, confirmed)
+          : [];
+        return {
+          confirmed: {...confirmed, membership: record.confirmed.membership},
+          outbox: [...lostOperations, ...record.outbox],
+        };
+      });
     },
     eventReceived(state, {payload}: RoundAction<{event: RoundEvent}>) {
       const {roundId, event} = payload;
