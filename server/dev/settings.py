@@ -15,6 +15,9 @@ class DevSettings(Settings):
     operator_email: str = "operator@example.com"
     mail_from: str = "server@example.com"
     mail_server: str = "localhost"
+    app_store_id: int | None = 1
+    # Browser tests leave their streams to time out.
+    max_live_streams: int = 100
 
     # Every preview and browser test shares one address.
     registration_rate_limit: RateLimit = "100000/hour"

@@ -130,11 +130,12 @@ async def server_url(app):
 
 
 @pytest.fixture
-def run_tasks(settings, integrations, queued_tasks):
+def run_tasks(settings, integrations, queued_tasks, monkeypatch):
     """`await run_tasks()` runs the queued tasks as a worker would; a name runs that task first."""
 
     async def run(task_name=None, *arguments):
         worker = create_worker(settings, integrations)
+        monkeypatch.setattr(worker, "send_task", lambda *task: queued_tasks.append(task))
         if task_name:
             queued_tasks.insert(0, (task_name, arguments))
         while queued_tasks:

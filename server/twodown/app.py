@@ -27,6 +27,7 @@ def create_router() -> APIRouter:
     router = APIRouter(
         responses={"default": {"model": ErrorResponse, "description": "A refusal or a failure"}},
         generate_unique_id_function=get_operation_id,
+        max_body_size=MAX_JSON_BODY_BYTES,
     )
     for domain_router in (
         rounds_router,
@@ -53,7 +54,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
             yield
         await resources.close()
 
-    app = FastAPI(lifespan=manage_lifespan, openapi_url=None, max_body_size=MAX_JSON_BODY_BYTES)
+    app = FastAPI(lifespan=manage_lifespan, openapi_url=None)
     app.state.resources = resources
     app.include_router(create_router())
     app.add_middleware(RequestMiddleware)

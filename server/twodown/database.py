@@ -46,9 +46,15 @@ def create_engine(
     """Create an engine. asyncpg parses `database_url`, so libpq options such as sslmode work."""
 
     async def connect() -> object:
-        return await asyncpg.connect(
-            database_url, timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=statement_timeout_seconds
-        )
+        try:
+            return await asyncpg.connect(
+                database_url,
+                timeout=CONNECT_TIMEOUT_SECONDS,
+                command_timeout=statement_timeout_seconds,
+            )
+        except OSError as error:
+            # Name resolution and a missing Unix socket raise other subclasses of OSError.
+            raise ConnectionError(str(error)) from error
 
     return create_async_engine(
         "postgresql+asyncpg://",
@@ -65,11 +71,4 @@ def is_database_unavailable(error: Exception) -> bool:
         # Classes 08, 40, 53 and 57: connection, rollback, resources, operator intervention.
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
         return error.connection_invalidated or sqlstate[:2] in {"08", "40", "53", "57"}
-    return isinstance(
-        error,
-        OSError
-        | PoolTimeoutError
-        | asyncpg.PostgresConnectionError
-        | asyncpg.OperatorInterventionError
-        | asyncpg.InsufficientResourcesError,
-    )
+    return isinstance(error, ConnectionError | TimeoutError | PoolTimeoutError)
