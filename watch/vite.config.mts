@@ -1,7 +1,10 @@
 import {fileURLToPath} from 'node:url';
+import {require as requireTypeScript} from 'tsx/cjs/api';
 import {defineConfig, type Plugin} from 'vite';
 
-import {palettes, radius, spacing} from '../src/theme/tokens';
+// The package is CommonJS, and Vite does not import CommonJS TypeScript into a config.
+const {palettes, radius, spacing}: typeof import('../src/theme/tokens') =
+  requireTypeScript('../src/theme/tokens.ts', import.meta.url);
 
 const projectRoot = fileURLToPath(new URL('..', import.meta.url));
 const TOKENS_ID = 'virtual:tokens.css';
