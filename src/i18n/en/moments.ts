@@ -1,6 +1,7 @@
 export const moments = {
   hole: 'Hole %{hole}',
   record: 'Record a Moment',
+  loadOlder: 'Earlier Moments',
   empty: {
     title: 'No Moments yet',
     player:

@@ -39,12 +39,11 @@ export const nativeFileService: FileService = {
 
   // React Native's networking reads the file from its URI. react-native-fs's `uploadFiles` is not
   // used: on Android it cannot be aborted, and it corrupts fields that are not ASCII.
-  upload: request =>
-    sendMultipartUpload(request, form =>
-      form.append('file', {
-        uri: request.fileUri,
-        name: 'video.mp4',
-        type: 'video/mp4',
-      }),
-    ),
+  upload(request) {
+    const part = {uri: request.fileUri, name: 'video.mp4', type: 'video/mp4'};
+    // The DOM's FormData type, which the dev entry points also load, knows no such part.
+    return sendMultipartUpload(request, form =>
+      form.append('file', part as unknown as Blob),
+    );
+  },
 };
