@@ -4,6 +4,7 @@ import type {ChannelOptions} from 'data/sync/roundChannel';
 
 import {type DuelChannel, openDuelChannel} from './channel';
 import {settleDuel} from './requests';
+import {selectDuelRoundId} from './selectors';
 import {selectDuel} from './slice';
 import {removeDuel} from './storage';
 
@@ -11,13 +12,6 @@ import {removeDuel} from './storage';
 function listLinks({rounds}: RootState) {
   return rounds.records.flatMap(({round, isPaused}) =>
     round.duel && !isPaused ? {round, link: round.duel} : [],
-  );
-}
-
-function isDuelLinked({rounds, archive}: RootState, duelId: string): boolean {
-  return (
-    rounds.records.some(({round}) => round.duel?.id === duelId) ||
-    Object.values(archive.summaries).some(round => round.duelId === duelId)
   );
 }
 
@@ -55,7 +49,7 @@ export function createDuelSync(options: ChannelOptions) {
       if (!links.some(({link}) => link.id === duelId)) {
         channels.delete(duelId);
         channel.close();
-        if (!isDuelLinked(store.getState(), duelId)) {
+        if (!selectDuelRoundId(store.getState(), duelId)) {
           store.dispatch(removeDuel(duelId));
         }
       }

@@ -1,3 +1,4 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
 import {useDataLayer} from 'data/DataContext';
@@ -12,6 +13,17 @@ import {loadDuel} from './storage';
 export function useFindDuel() {
   const dispatch = useAppDispatch();
   return (code: string) => dispatch(fetchDuel(code));
+}
+
+/** Queries the duel with `code` for a group that may join it. Null data is an unknown code. */
+export function useDuelLookup(code: string | undefined) {
+  const findDuel = useFindDuel();
+  return useQuery({
+    queryKey: ['duel', code],
+    queryFn: code ? () => findDuel(code) : skipToken,
+    gcTime: 0,
+    retry: false,
+  });
 }
 
 /**

@@ -1,4 +1,5 @@
-export {useFindDuel, usePastDuels} from './hooks';
+export {useDuelLookup, useFindDuel, usePastDuels} from './hooks';
 export {cancelDuel, createDuel, joinDuel} from './requests';
+export {selectDuelRoundId} from './selectors';
 export {selectDuel, selectDuelsById} from './slice';
 export type {Duel, DuelGroup} from './types';

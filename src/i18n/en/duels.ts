@@ -2,8 +2,6 @@ export const duels = {
   title: 'Duels',
   create: 'Create Duel',
   join: 'Join Duel',
-  active: 'In play',
-  past: 'Past duels',
   terms: '%{format} · %{stake} Nassau',
   needsConnection: 'Duels need a connection to create or join.',
 
@@ -74,16 +72,23 @@ export const duels = {
     codeLabel: 'Duel code',
     codeHint: 'The other group’s scorekeeper has it on the Duel tab.',
     find: 'Find Duel',
-    isRoundCode: 'That link is for a round. Use Join Round on Home.',
+    previewTitle: 'See the terms first',
+    previewHint: 'You check the stake and everyone’s strokes before you join.',
     title: 'You’re challenged',
     changeCode: 'Change code',
     fullMessage:
       'Two groups are already playing this duel. Create one of your own and send them the code.',
+    joinedTitle: 'You’re in this duel',
+    joinedMessage: 'Your group is already linked to it.',
+    show: 'Show Duel',
     startOnCourse: 'Start a Round There',
     noRoundMessage:
-      'You need a round of your own to link. Start one at %{courseName}; its card is filled in for you.',
-    cardDiffers:
-      'Your card differs from theirs on %{holes}. The duel uses their stroke indexes.',
+      'You need a round of your own to link. We fill in their course.',
+    cardDiffers: {
+      one: 'Your card differs from theirs on 1 hole. The duel uses their stroke indexes.',
+      other:
+        'Your card differs from theirs on %{count} holes. The duel uses their stroke indexes.',
+    },
     startDiffers:
       'They start on hole %{hole}, and the duel’s bets follow their order.',
     currencyDiffers: 'The duel is played in %{currency}.',
@@ -119,8 +124,6 @@ export const duels = {
     loadFailedMessage: 'It appears here as soon as you have a connection.',
     us: 'Us',
     them: 'Them',
-    ourGroup: 'Your group · %{side}',
-    theirGroup: 'Their group · %{side}',
     thru: 'Thru %{count}',
     notStarted: 'Not started',
     finished: 'Finished',
@@ -145,11 +148,6 @@ export const duels = {
   },
 
   switch: {label: 'Result', round: 'Round', duel: 'Duel'},
-
-  list: {
-    versus: 'v %{names}',
-    code: 'Code %{code}',
-  },
 
   notices: {
     linked: {

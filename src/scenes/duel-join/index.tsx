@@ -1,5 +1,43 @@
+import {getErrorText} from 'data/api/errorText';
+import {useDuelLookup} from 'data/duels';
+import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 
-export function DuelJoinScene(_props: SceneProps<'DuelJoin'>) {
-  return null;
+import {CodeForm} from './CodeForm';
+import {FullDuel} from './FullDuel';
+import {Invitation} from './Invitation';
+
+/** The `code` parameter is the code being looked up, from the form or from a link. */
+export function DuelJoinScene({navigation, route}: SceneProps<'DuelJoin'>) {
+  const {code, roundId} = route.params ?? {};
+  const lookup = useDuelLookup(code);
+  const duel = lookup.data;
+  const clearCode = () => navigation.setParams({code: undefined});
+
+  if (!duel) {
+    const failure = lookup.error ? getErrorText(lookup.error) : undefined;
+    return (
+      <CodeForm
+        submittedCode={code}
+        isLoading={lookup.isFetching}
+        lookupError={
+          duel === null ? translate('errors.duel_not_found') : failure
+        }
+        onSubmit={typedCode =>
+          typedCode === code
+            ? lookup.refetch()
+            : navigation.setParams({code: typedCode})
+        }
+      />
+    );
+  }
+  return duel.status === 'open' ? (
+    <Invitation
+      duel={duel}
+      roundId={roundId}
+      onRefusal={() => lookup.refetch()}
+    />
+  ) : (
+    <FullDuel duel={duel} roundId={roundId} onChangeCode={clearCode} />
+  );
 }
