@@ -1,10 +1,12 @@
 import {Hono} from 'hono';
 import {cors} from 'hono/cors';
 
+import {addBillingRoutes} from './billing';
 import {addChatRoutes} from './chat';
 import {addDeviceRoutes} from './devices';
 import {HttpError} from './errors';
 import {addMemberRoutes} from './members';
+import {addMomentRoutes} from './moments';
 import {addPressRoutes} from './presses';
 import {addRoundRoutes} from './rounds';
 import {addScoreRoutes} from './scores';
@@ -43,5 +45,7 @@ export function createApp(state: State): Hono {
   addPressRoutes(app, state);
   addSettlementRoutes(app, state);
   addChatRoutes(app, state);
+  addBillingRoutes(app, state);
+  addMomentRoutes(app, state);
   return app;
 }

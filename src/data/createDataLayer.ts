@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {CancelledError, QueryClient} from '@tanstack/react-query';
 import {persistStore} from 'redux-persist';
 
 import type {Services} from 'services';
@@ -60,9 +60,9 @@ export function createDataLayer(options: DataLayerOptions) {
     pollIntervalMs = POLL_INTERVAL_MS,
   } = options;
 
-  /** A failed request is routine on a golf course; any other failure is a defect. */
+  /** A failed or cancelled request is routine; any other failure is a defect. */
   function reportError(error: unknown) {
-    if (!(error instanceof ApiError)) {
+    if (!(error instanceof ApiError || error instanceof CancelledError)) {
       options.crashReporter.recordError(error);
     }
   }
