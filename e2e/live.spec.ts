@@ -1,0 +1,151 @@
+import type {Page} from '@playwright/test';
+
+import {API_URL} from './support/addresses';
+import {expect, test as base} from './support/fixtures';
+import {joinRound} from './support/joinRound';
+import {
+  CAMERA_PERMISSIONS,
+  expectPlaybackToAdvance,
+  getVideo,
+  openStreamTab,
+  openWatchPageStream,
+  PLAYBACK_TIMEOUT,
+  setUpStreamingRound,
+  startStream,
+  stopStream,
+} from './support/live';
+import {getButton} from './support/setUpRound';
+
+/** `broadcast` is a host who streams Chromium's fake camera through the real server. */
+const test = base.extend<{broadcast: {host: Page; code: string}}>({
+  broadcast: async ({openPhone}, provide) => {
+    const host = await openPhone(CAMERA_PERMISSIONS);
+    const code = await setUpStreamingRound(host);
+    await getButton(host, 'Go Live').click();
+    await startStream(host);
+    await provide({host, code});
+  },
+});
+
+test.describe.configure({timeout: 180_000});
+
+test('the watch page plays the stream', async ({broadcast, openBrowser}) => {
+  const viewer = await openBrowser();
+
+  await openWatchPageStream(viewer, broadcast.code);
+
+  await expectPlaybackToAdvance(viewer, 10);
+});
+
+test('the app plays the stream', async ({broadcast, openPhone}) => {
+  const viewer = await openPhone();
+  await joinRound(viewer, broadcast.code, {displayName: 'Priya'});
+
+  await openStreamTab(viewer);
+
+  await expectPlaybackToAdvance(viewer, 10);
+});
+
+test('the watch page loads hls.js only for the Stream tab', async ({
+  broadcast,
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  const playerUrls: string[] = [];
+  viewer.on(
+    'request',
+    request => request.url().includes('hls') && playerUrls.push(request.url()),
+  );
+  await viewer.goto(`${API_URL}/r/${broadcast.code}`);
+  await expect(viewer.getByRole('tab', {name: 'Stream LIVE'})).toBeVisible();
+  expect(playerUrls).toEqual([]);
+
+  await openStreamTab(viewer);
+
+  await expect.poll(() => playerUrls, PLAYBACK_TIMEOUT).toHaveLength(1);
+});
+
+test('the viewer count rises and falls with viewers', async ({
+  broadcast,
+  openBrowser,
+}) => {
+  const getCount = (page: Page, count: number) =>
+    page.getByRole('img', {name: `${count} watching`});
+  const [first, second] = [await openBrowser(), await openBrowser()];
+
+  await openWatchPageStream(first, broadcast.code);
+  await openWatchPageStream(second, broadcast.code);
+  await expect(getCount(broadcast.host, 2)).toBeVisible();
+  await expect(first.getByText('2 watching')).toBeAttached();
+
+  await second.close();
+  await expect(getCount(broadcast.host, 1)).toBeVisible();
+  await expect(first.getByText('1 watching')).toBeAttached();
+});
+
+test('a score entered while live reaches the overlay with the picture', async ({
+  broadcast: {host, code},
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  await openWatchPageStream(viewer, code);
+  await expectPlaybackToAdvance(viewer, 1);
+
+  await getButton(host, 'Scores').click();
+  await host.getByRole('radio', {name: 'Maya 3'}).click();
+  await host.getByRole('radio', {name: 'Sam 5'}).click();
+
+  const overlay = viewer.locator('.stage .scoreboard');
+  await expect(viewer.locator('#scoreboard')).toContainText('A 1 UP');
+  await expect(overlay).not.toContainText('A 1 UP');
+  await expect(overlay).toContainText('A 1 UP', PLAYBACK_TIMEOUT);
+});
+
+test('playback continues through a mute and a camera flip', async ({
+  broadcast: {host, code},
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  await openWatchPageStream(viewer, code);
+  await expectPlaybackToAdvance(viewer, 1);
+
+  await getButton(host, 'Mute microphone').click();
+  await getButton(host, 'Flip camera').click();
+
+  await expectPlaybackToAdvance(viewer, 20);
+});
+
+test('playback resumes after the host loses the connection', async ({
+  broadcast: {host, code},
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  await openWatchPageStream(viewer, code);
+  await expectPlaybackToAdvance(viewer, 1);
+  await host.context().setOffline(true);
+  await expect(host.getByText('Reconnecting')).toBeVisible(PLAYBACK_TIMEOUT);
+  await expect(
+    viewer.getByRole('heading', {name: 'Reconnecting'}),
+  ).toBeVisible();
+
+  await host.context().setOffline(false);
+
+  await expectPlaybackToAdvance(viewer, 10);
+});
+
+test('viewers see the last seconds, then the end, when the host stops', async ({
+  broadcast: {host, code},
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  await openWatchPageStream(viewer, code);
+  await expectPlaybackToAdvance(viewer, 1);
+
+  await stopStream(host);
+
+  await expectPlaybackToAdvance(viewer, 5);
+  await expect(viewer.getByText('The stream has ended')).toBeVisible(
+    PLAYBACK_TIMEOUT,
+  );
+  await expect(getVideo(viewer)).toHaveCount(0);
+});
