@@ -2,4 +2,4 @@ export {useDuelLookup, useFindDuel, usePastDuels} from './hooks';
 export {cancelDuel, createDuel, joinDuel} from './requests';
 export {selectDuelRoundId} from './selectors';
 export {selectDuel, selectDuelsById} from './slice';
-export type {Duel, DuelGroup} from './types';
+export type {Duel} from './types';

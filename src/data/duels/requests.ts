@@ -6,11 +6,11 @@ import type {Schemas} from 'data/api/types';
 import {refreshRound} from 'data/redux/rounds/requests';
 import {roundActions} from 'data/redux/rounds/slice';
 import type {AppThunk} from 'data/redux/store';
-import {evaluateDuel, getDuelEarlyEnd} from 'domain/nassau';
 
+import {buildSettleRequest} from './settleRequest';
 import {duelActions, selectDuel} from './slice';
 import {saveDuel} from './storage';
-import type {Duel, DuelGroup, DuelLink} from './types';
+import type {Duel, DuelLink, LinkedDuel} from './types';
 
 /** Fetches a duel by its code, without storing it. Resolves to null for an unknown code. */
 export function fetchDuel(code: string): AppThunk<Promise<Duel | null>> {
@@ -110,21 +110,11 @@ export function cancelDuel(
 }
 
 /** Stores the result of `duel`, a server snapshot in which both rounds are finished. */
-export function settleDuel(
-  duel: Duel & {sideB: DuelGroup},
-): AppThunk<Promise<void>> {
+export function settleDuel(duel: LinkedDuel): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {api}) => {
-    const result = evaluateDuel(duel);
     const request = api.client.PUT('/duels/{duelId}/settlement', {
       params: {path: {duelId: duel.id}},
-      body: {
-        roundRevisionA: duel.sideA.roundRevision,
-        roundRevisionB: duel.sideB.roundRevision,
-        earlyEnd: getDuelEarlyEnd(result),
-        bets: result.bets,
-        netCentsByPlayer: result.netCentsByPlayer,
-        lines: result.settlementLines,
-      },
+      body: buildSettleRequest(duel),
     });
     dispatch(receiveDuel(await unwrapResponse(request)));
   };
