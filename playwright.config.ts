@@ -65,7 +65,10 @@ export default defineConfig<TestOptions>({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--font-render-hinting=none',
+      ],
     },
   },
   webServer: webServer.map(server => ({

@@ -5,6 +5,7 @@ import {
   formatTerms,
   getPayments,
   getSettlementSummary,
+  getShortName,
   type Match,
   type MatchPlayer,
 } from 'features/match';
@@ -49,11 +50,16 @@ function createSegmentStatuses({result}: Match): HTMLElement {
   );
 }
 
-function createPayer({name, team}: MatchPlayer): HTMLElement {
+function createPayer(player: MatchPlayer, {players}: Match): HTMLElement {
+  const name = getShortName(player, players);
   return createElement(
     'span',
     'payer',
-    createElement('span', `avatar tone-side${team}Solid`, getInitial(name)),
+    createElement(
+      'span',
+      `avatar tone-side${player.team}Solid`,
+      getInitial(name),
+    ),
     createElement('span', 'truncated', name),
   );
 }
@@ -77,9 +83,9 @@ function createPayments(match: Match): HTMLElement | false {
             createElement(
               'span',
               'payment',
-              createPayer(from),
+              createPayer(from, match),
               createIcon(ArrowRight),
-              createPayer(to),
+              createPayer(to, match),
               createElement('strong', 'money', amount),
             ),
             sentence,

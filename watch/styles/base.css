@@ -93,6 +93,10 @@ a {
   overflow-wrap: anywhere;
 }
 
+p {
+  text-wrap: pretty;
+}
+
 .secondary {
   color: var(--text-secondary);
 }

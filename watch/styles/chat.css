@@ -1,6 +1,6 @@
 .chat {
   display: flex;
-  height: clamp(340px, 100dvh - 270px, 560px);
+  height: clamp(320px, 100dvh - 264px, 640px);
   flex-direction: column;
   overflow: hidden;
   border: 1px solid var(--border);
@@ -82,5 +82,11 @@
     padding-block: 13px;
     color: var(--gold);
     cursor: pointer;
+  }
+}
+
+@media (min-width: 900px) {
+  .chat {
+    height: clamp(320px, 100dvh - 340px, 640px);
   }
 }

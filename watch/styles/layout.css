@@ -49,11 +49,19 @@ body > :is(header, main, footer) {
 }
 
 .round-heading {
-  display: flex;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
   align-items: center;
-  justify-content: space-between;
-  gap: var(--space-md);
+  column-gap: var(--space-sm);
   padding-inline: var(--space-xs);
+
+  .title {
+    font-size: 1.25rem;
+  }
+
+  .caption {
+    grid-column: 1 / -1;
+  }
 }
 
 .round,

@@ -13,11 +13,9 @@
 {% block main %}
 <main class="round">
   <div class="round-heading">
-    <div>
-      <h1 class="title" id="course-name">{{ snapshot.courseName }}</h1>
-      <p class="caption" id="round-details">{{ title }}</p>
-    </div>
+    <h1 class="title truncated" id="course-name">{{ snapshot.courseName }}</h1>
     <span id="round-status"></span>
+    <p class="caption" id="round-details">{{ title }}</p>
   </div>
   <div id="connection" role="status"></div>
   <div id="scoreboard"></div>
