@@ -47,7 +47,7 @@ const PAYWALL_STATES: PaywallState[] = [
     name: 'cancelled',
     store: {purchaseOutcome: 'cancelled'},
     buttonName: START_TRIAL,
-    expectedText: /cancelled/,
+    expectedText: /Purchase cancelled/,
   },
   {
     name: 'failed',

@@ -23,7 +23,7 @@ export function useIsSubscribed(): boolean {
  * caches the answer. Given null, it fetches what the server already holds.
  */
 export function useSubmitEntitlement() {
-  const {client} = useDataLayer().api;
+  const {api, flushState} = useDataLayer();
   const dispatch = useAppDispatch();
   const {mutateAsync} = useMutation({
     // Requests in one scope run in order, so a slow answer cannot undo a purchase.
@@ -31,10 +31,13 @@ export function useSubmitEntitlement() {
     mutationFn: (storeEntitlement: StoreEntitlement | null) =>
       unwrapResponse(
         storeEntitlement
-          ? client.POST('/billing/purchases', {body: storeEntitlement})
-          : client.GET('/billing/entitlement'),
+          ? api.client.POST('/billing/purchases', {body: storeEntitlement})
+          : api.client.GET('/billing/entitlement'),
       ),
-    onSuccess: entitlement => dispatch(entitlementReceived(entitlement)),
+    onSuccess(entitlement) {
+      dispatch(entitlementReceived(entitlement));
+      return flushState();
+    },
   });
   return mutateAsync;
 }

@@ -27,8 +27,8 @@ export const subscription = {
   awaitingApproval: 'Waiting for approval',
   confirmPurchase: 'Confirm purchase',
   restore: 'Restore',
-  trialTerms: 'Then %{price} %{period}, renewing until you cancel.',
-  paidTerms: '%{price} %{period}, renewing until you cancel.',
+  trialTerms: 'Then %{price} %{period}. Renews until cancelled.',
+  paidTerms: '%{price} %{period}. Renews until cancelled.',
   terms: 'Terms',
   privacy: 'Privacy',
   linkFailed: 'That page couldn’t be opened.',
@@ -54,9 +54,9 @@ export const subscription = {
       'Your purchase is waiting for approval. Two Down Live turns on as soon as it goes through.',
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     failed:
-      'The purchase didn’t go through. Check your payment method in %{store} and try again.',
+      'The purchase didn’t go through. Check your payment method and try again.',
     unconfirmed:
-      'Your purchase is safe with %{store}, but we couldn’t confirm it yet. Confirming won’t charge you again.',
+      'Your purchase is safe, but we couldn’t confirm it yet. You won’t be charged twice.',
     nothingToRestore:
       'No active subscription was found for your account in %{store}.',
     restoreFailed: 'Couldn’t restore. Check your connection and try again.',

@@ -16,7 +16,7 @@ const BENEFITS = [
   {key: 'viewers', icon: Eye},
 ] as const;
 
-/** Below this window height, the full-size layout would push the plans out of view. */
+/** Below this window height, the full-size layout would hide benefits behind the plans. */
 const MIN_FULL_SIZE_HEIGHT = 740;
 
 export function Benefits() {
@@ -33,7 +33,7 @@ export function Benefits() {
           {isCompact ? headline.replace('\n', ' ') : headline}
         </Text>
       </View>
-      <View style={!isCompact && styles.benefitListFullSize}>
+      <View style={isCompact ? styles.benefitList : styles.benefitListFullSize}>
         {BENEFITS.map(({key, icon}) => (
           <ListRow
             key={key}

@@ -10,6 +10,8 @@ import {LegalLinks} from 'features/subscription';
 import {translate, type TranslationKey} from 'i18n';
 import type {Plan} from 'services/billing';
 
+import {OfferUnavailable} from './OfferUnavailable';
+import {PlanChoice, PlanChoicePlaceholder} from './PlanChoice';
 import {useStyles} from './styles';
 import type {PaywallViewModel} from './usePaywallViewModel';
 import type {Outcome} from './usePurchase';
@@ -46,12 +48,25 @@ function formatRenewalTerms(plan: Plan): string {
   );
 }
 
+/** Pinned below the benefits, so that the price is always in view beside the button. */
 export function PurchaseFooter({viewModel}: {viewModel: PaywallViewModel}) {
   const styles = useStyles();
   const {offer, selectedPlan, outcome, runningAction, storeName} = viewModel;
   const isOfferLoading = offer.status === 'loading';
   return (
-    <>
+    <View style={styles.footer}>
+      {isOfferLoading && <PlanChoicePlaceholder />}
+      {offer.status === 'unavailable' && (
+        <OfferUnavailable reason={offer.reason} storeName={storeName} />
+      )}
+      {offer.status === 'ready' && selectedPlan && (
+        <PlanChoice
+          plans={offer.plans}
+          selectedPlan={selectedPlan}
+          isDisabled={runningAction !== null}
+          onSelect={viewModel.selectPlan}
+        />
+      )}
       {outcome && !runningAction && (
         <Banner
           {...NOTICE_STYLES[outcome.kind]}
@@ -86,6 +101,6 @@ export function PurchaseFooter({viewModel}: {viewModel: PaywallViewModel}) {
         )}
         <LegalLinks />
       </View>
-    </>
+    </View>
   );
 }

@@ -9,8 +9,6 @@ import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 
 import {Benefits} from './Benefits';
-import {OfferUnavailable} from './OfferUnavailable';
-import {PlanChoice, PlanChoicePlaceholder} from './PlanChoice';
 import {PurchaseFooter} from './PurchaseFooter';
 import {useStyles} from './styles';
 import {usePaywallViewModel} from './usePaywallViewModel';
@@ -18,7 +16,7 @@ import {usePaywallViewModel} from './usePaywallViewModel';
 export function PaywallScene(props: SceneProps<'Paywall'>) {
   const styles = useStyles();
   const viewModel = usePaywallViewModel(props);
-  const {offer, selectedPlan, runningAction} = viewModel;
+  const {runningAction} = viewModel;
   return (
     <Screen
       backdrop={
@@ -45,21 +43,6 @@ export function PaywallScene(props: SceneProps<'Paywall'>) {
       }
       footer={<PurchaseFooter viewModel={viewModel} />}>
       <Benefits />
-      {offer.status === 'loading' && <PlanChoicePlaceholder />}
-      {offer.status === 'unavailable' && (
-        <OfferUnavailable
-          reason={offer.reason}
-          storeName={viewModel.storeName}
-        />
-      )}
-      {offer.status === 'ready' && selectedPlan && (
-        <PlanChoice
-          plans={offer.plans}
-          selectedPlan={selectedPlan}
-          isDisabled={runningAction !== null}
-          onSelect={viewModel.selectPlan}
-        />
-      )}
     </Screen>
   );
 }

@@ -10,15 +10,15 @@ export const useStyles = createStyles(({colors}) => ({
   },
 
   benefits: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.md,
   },
-  benefitsFullSize: {gap: spacing.xl},
+  benefitsFullSize: {gap: spacing.xl, paddingTop: spacing.xxl},
   headings: {gap: spacing.xs},
+  benefitList: {gap: spacing.sm},
   benefitListFullSize: {gap: spacing.lg},
 
+  footer: {gap: spacing.md},
   offer: {gap: spacing.sm},
   trialBanner: {
     flexDirection: 'row',
@@ -65,5 +65,5 @@ export const useStyles = createStyles(({colors}) => ({
   },
   placeholderPrice: {width: '70%', height: 22},
 
-  terms: {paddingTop: spacing.xs, marginBottom: -spacing.sm},
+  terms: {marginBottom: -spacing.sm},
 }));
