@@ -11,7 +11,7 @@ from sqlalchemy import text
 from dev.billing import create_fake_verifiers
 from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.settings import DevSettings
-from tests.factories import create_round, join_round, register_phone
+from tests.factories import Phone, create_round, join_round, register_phone
 from tests.servers import serve_app
 from twodown.app import create_app
 from twodown.context import Integrations
@@ -88,9 +88,7 @@ def create_phone(app):
     """`await create_phone()` registers a device and returns a client that sends its token."""
 
     async def create(hardware_id=None):
-        phone = httpx.AsyncClient(
-            transport=httpx.ASGITransport(app), base_url="https://twodown.test"
-        )
+        phone = Phone(transport=httpx.ASGITransport(app), base_url="https://twodown.test")
         return await register_phone(phone, hardware_id)
 
     return create

@@ -83,11 +83,17 @@ def build_environment(settings: Settings) -> dict[str, str]:
 class ApiProgram(Program):
     """One process of the API, started as docs/deployment.md describes."""
 
-    def __init__(self, settings: Settings, log_directory: Path, **environment: str) -> None:
+    def __init__(
+        self,
+        settings: Settings,
+        log_directory: Path,
+        module: str = "twodown.main",
+        **environment: str,
+    ) -> None:
         self.port = find_free_port()
         self.url = f"http://127.0.0.1:{self.port}"
         super().__init__(
-            command=[sys.executable, "-m", "twodown.main", "--port", str(self.port)],
+            command=[sys.executable, "-m", module, "--port", str(self.port)],
             log_path=log_directory / f"api-{self.port}.log",
             is_ready=lambda: is_listening(self.port),
             environment=build_environment(settings) | environment,

@@ -5,11 +5,11 @@ import json
 import signal
 from contextlib import asynccontextmanager
 
-import httpx
 import pytest
 from websockets import ConnectionClosed
 
 from tests.factories import (
+    Phone,
     build_card,
     build_score,
     create_round,
@@ -33,9 +33,7 @@ def cluster():
 
 @pytest.fixture
 async def host(cluster):
-    async with httpx.AsyncClient(
-        base_url=cluster.writer_api.url, trust_env=False, timeout=20
-    ) as client:
+    async with Phone(base_url=cluster.writer_api.url, trust_env=False, timeout=20) as client:
 
         async def is_ready():
             responses = [
