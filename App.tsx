@@ -8,6 +8,7 @@ import {ToastHost} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectThemeName} from 'data/redux/preferencesSlice';
+import {MomentUploadProvider} from 'features/moments';
 import {EntitlementSync} from 'features/subscription';
 import {Scenes} from 'scenes';
 import {ServicesProvider, type Services} from 'services';
@@ -29,7 +30,9 @@ export function App({services}: {services: Services}) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider services={services}>
           <DataProvider>
-            <ThemedApp />
+            <MomentUploadProvider>
+              <ThemedApp />
+            </MomentUploadProvider>
           </DataProvider>
         </ServicesProvider>
       </SafeAreaProvider>

@@ -5,6 +5,8 @@ import {
   API_URL,
   IN_MEMORY_API_PORT,
   IN_MEMORY_API_URL,
+  MEDIA_DIRECTORY,
+  NAMESPACE,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/addresses';
@@ -13,20 +15,19 @@ import type {TestOptions} from './e2e/support/fixtures';
 import * as commands from './scripts/commands';
 
 const STARTUP_TIMEOUT_MS = 180_000;
-const namespace = `twodown_e2e_${API_PORT}`;
 
 // The same PostgreSQL server as development, with a database of the tests' own.
 const databaseUrl = new URL(
   process.env.DATABASE_URL ?? 'postgresql:///twodown',
 );
-databaseUrl.pathname = namespace;
+databaseUrl.pathname = NAMESPACE;
 
 const serverEnvironment = {
   DATABASE_URL: databaseUrl.href,
-  REDIS_PREFIX: namespace,
+  REDIS_PREFIX: NAMESPACE,
   PUBLIC_URL: API_URL,
   LOG_LEVEL: 'WARNING',
-  MEDIA_DIRECTORY: `${__dirname}/.cache/${namespace}`,
+  MEDIA_DIRECTORY,
 };
 
 const webServer = [

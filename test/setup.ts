@@ -9,6 +9,9 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-localize', () =>
   require('react-native-localize/mock/jest'),
