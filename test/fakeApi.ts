@@ -22,7 +22,6 @@ export function failWithNetworkError(): never {
 export interface FakeSocket extends WebSocketLike {
   url: string;
   isClosed: boolean;
-  sentFrames: string[];
   emit(event: object): void;
   closeFromServer(code?: number): void;
 }
@@ -33,9 +32,7 @@ export function createFakeSocket(url: string): FakeSocket {
   const socket: FakeSocket = {
     url,
     isClosed: false,
-    sentFrames: [],
     addEventListener: (type, listener) => listeners.set(type, listener),
-    send: frame => socket.sentFrames.push(frame),
     close() {
       socket.isClosed = true;
     },

@@ -76,6 +76,18 @@ function createObservedFetch({
   };
 }
 
+/** Only the API's own 401 counts: a proxy's must not cost a host the token. */
+async function isTokenRefused(response: Response): Promise<boolean> {
+  if (response.status !== 401) {
+    return false;
+  }
+  const body = await response
+    .clone()
+    .json()
+    .catch(() => null);
+  return createResponseError(response.status, body).isRefusal;
+}
+
 export function createApi(options: ApiOptions): Api {
   const {serverUrl, keychain, device} = options;
   const fetch = createObservedFetch(options);
@@ -114,7 +126,10 @@ export function createApi(options: ApiOptions): Api {
     const token = await getToken();
     request.headers.set('Authorization', `Bearer ${token}`);
     const response = await fetch(request);
-    if (response.status === 401 && (await keychain.getToken()) === token) {
+    if (
+      (await isTokenRefused(response)) &&
+      (await keychain.getToken()) === token
+    ) {
       await clearToken();
     }
     return response;

@@ -3,7 +3,7 @@ import {type Backoff, getBackoffDelayMs} from './backoff';
 /** The server closes with this code when the round or duel does not exist. */
 const CLOSE_CODE_NOT_FOUND = 4404;
 /** Longer than two heartbeats: a connection this silent is half-open. */
-const SILENCE_TIMEOUT_MS = 45_000;
+const SILENCE_TIMEOUT_MS = 25_000;
 
 export type SocketStatus = 'connecting' | 'open' | 'reconnecting' | 'notFound';
 
@@ -13,7 +13,6 @@ export interface WebSocketLike {
     type: 'message' | 'close' | 'error',
     listener: (event: {type: string; data?: unknown; code?: number}) => void,
   ): void;
-  send(data: string): void;
   close(): void;
 }
 
@@ -29,8 +28,6 @@ export interface SocketOptions<Event> {
 }
 
 export interface Socket {
-  /** Sends a JSON frame if the socket is open, and drops it otherwise. */
-  send(frame: object): void;
   /** Replaces the connection at once, as after a network change. */
   reconnect(): void;
   close(): void;
@@ -139,11 +136,6 @@ export function openSocket<Event>({
   connect();
 
   return {
-    send(frame) {
-      if (status === 'open') {
-        connection?.send(JSON.stringify(frame));
-      }
-    },
     reconnect() {
       if (!isClosed) {
         disconnect();

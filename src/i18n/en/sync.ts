@@ -5,4 +5,6 @@ export const sync = {
   unreadableState:
     'Some saved data couldn’t be opened. It has been set aside on this phone, not erased.',
   dismiss: 'Dismiss',
+  needsAttention: 'Your round at %{courseName} needs a look.',
+  open: 'Open',
 };

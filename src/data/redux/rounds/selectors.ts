@@ -9,6 +9,11 @@ import {type RoundSummary, summarizeRound} from './summary';
 import type {Notice, Round, RoundRecord} from './types';
 
 const NO_NOTICES: Notice[] = [];
+const FAILURE_KINDS: Notice['kind'][] = [
+  'refused',
+  'finishConflict',
+  'lateScores',
+];
 
 const evaluateOnce = weakMapMemoize(evaluateRound);
 
@@ -80,6 +85,18 @@ export function selectHasPendingWrites(state: RootState): boolean {
 
 export function selectNotices(state: RootState, roundId: string): Notice[] {
   return selectVisibleRecord(state, roundId)?.notices ?? NO_NOTICES;
+}
+
+/** Finds a round that is paused, or where a score or the settlement did not go through. */
+export function selectRoundNeedingAttention(
+  state: RootState,
+): Round | undefined {
+  return state.rounds.records.find(
+    record =>
+      !isBeingDeleted(record) &&
+      (record.isPaused ||
+        record.notices.some(({kind}) => FAILURE_KINDS.includes(kind))),
+  )?.round;
 }
 
 function compareNewestFirst(a: {createdAt: string}, b: {createdAt: string}) {
