@@ -4,7 +4,9 @@ import {cors} from 'hono/cors';
 import {addBillingRoutes} from './billing';
 import {addChatRoutes} from './chat';
 import {addDeviceRoutes} from './devices';
+import {addDuelRoutes} from './duels';
 import {HttpError} from './errors';
+import {addLiveRoutes} from './live';
 import {addMemberRoutes} from './members';
 import {addMomentRoutes} from './moments';
 import {addPressRoutes} from './presses';
@@ -47,5 +49,7 @@ export function createApp(state: State): Hono {
   addChatRoutes(app, state);
   addBillingRoutes(app, state);
   addMomentRoutes(app, state);
+  addDuelRoutes(app, state);
+  addLiveRoutes(app, state);
   return app;
 }
