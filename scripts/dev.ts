@@ -11,7 +11,7 @@ import {
   exitWithMessage,
 } from './prerequisites';
 
-const STARTUP_TIMEOUT_MS = 90_000;
+const STARTUP_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 250;
 
 const isStandalone = process.argv.includes('--standalone');
@@ -42,7 +42,7 @@ const standaloneProcesses = [
 const fullProcesses = [
   {
     name: 'api',
-    command: `${commands.API} --host ${apiHost} --port ${apiPort} --reload --log-level warning`,
+    command: `${commands.API} --host ${apiHost} --port ${apiPort} --reload --reload-dir twodown --reload-dir dev --log-level warning`,
   },
   {name: 'worker', command: commands.WORKER},
   {name: 'scheduler', command: commands.SCHEDULER},

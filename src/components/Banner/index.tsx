@@ -1,6 +1,12 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -22,6 +28,14 @@ export function Banner({icon, message, tone = 'gold', children, style}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {background, content} = TONES[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon icon={icon} size={16} color={content} />
