@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {cacheEntitlement} from 'test/billingApi';
 import {buildChatMessage, buildSnapshot, ROUND_ID} from 'test/factories';
@@ -105,7 +105,7 @@ describe('before the stream', () => {
 
     await pressButton('Start stream');
 
-    expect(getSceneName()).toBe('Paywall');
+    await waitFor(() => expect(getSceneName()).toBe('Paywall'));
   });
 });
 
@@ -137,11 +137,9 @@ describe('while live', () => {
 
     fireEvent.press(await screen.findByRole('radio', {name: 'Alex 3'}));
     fireEvent.press(screen.getByRole('radio', {name: 'Sam 5'}));
+    expect(screen.getByText(/Alex wins hole 3/)).toBeOnTheScreen();
     await advanceSeconds(10);
 
-    expect(
-      screen.getByText('A 3 UP', {includeHiddenElements: true}),
-    ).toBeOnTheScreen();
     expect(files.uploads.length).toBeGreaterThan(1);
   });
 
