@@ -43,7 +43,10 @@ const playersSchema = z
     (players, context) =>
       players.forEach(({name}, index) => {
         const earlierPlayers = players.slice(0, index);
-        if (earlierPlayers.some(player => isSameName(player.name, name))) {
+        if (
+          name &&
+          earlierPlayers.some(player => isSameName(player.name, name))
+        ) {
           context.addIssue({
             code: 'custom',
             path: [index, 'name'],
