@@ -10,6 +10,7 @@ import type {SceneProps} from 'scenes/routes';
 
 import {Benefits} from './Benefits';
 import {PurchaseFooter} from './PurchaseFooter';
+import {ShotTracer} from './ShotTracer';
 import {useStyles} from './styles';
 import {usePaywallViewModel} from './usePaywallViewModel';
 
@@ -43,6 +44,7 @@ export function PaywallScene(props: SceneProps<'Paywall'>) {
       }
       footer={<PurchaseFooter viewModel={viewModel} />}>
       <Benefits />
+      <ShotTracer />
     </Screen>
   );
 }

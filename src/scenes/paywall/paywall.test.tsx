@@ -30,13 +30,16 @@ async function renderPaywall(
     },
   );
 
-  function waitForNextRoute() {
-    return waitFor(() =>
-      expect(rendered.navigation.getRootState().routes).toMatchObject([
-        {name: 'Home'},
-        NEXT_ROUTE,
-      ]),
+  async function waitForNextRoute() {
+    await waitFor(() =>
+      expect(
+        screen.getByRole('button', {name: 'Start recording'}),
+      ).toBeEnabled(),
     );
+    expect(rendered.navigation.getRootState()?.routes).toMatchObject([
+      {name: 'Home'},
+      NEXT_ROUTE,
+    ]);
   }
   return {...rendered, billing, waitForNextRoute};
 }

@@ -13,10 +13,12 @@ export const useStyles = createStyles(({colors}) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
   },
-  benefitsFullSize: {gap: spacing.xl, paddingTop: spacing.xxl},
+  benefitsFullSize: {gap: spacing.xl, paddingTop: spacing.sm},
   headings: {gap: spacing.xs},
   benefitList: {gap: spacing.sm},
   benefitListFullSize: {gap: spacing.lg},
+
+  tracer: {flexGrow: 1},
 
   footer: {gap: spacing.md},
   offer: {gap: spacing.sm},
@@ -47,6 +49,7 @@ export const useStyles = createStyles(({colors}) => ({
   planRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

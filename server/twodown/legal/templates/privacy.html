@@ -4,7 +4,7 @@
 {% block sections %}
 <section>
   <h2>What we store</h2>
-  <p>{{ operator_name }} stores the following to run Two Down, and sells none of it.</p>
+  <p>{{ operator_name }} (“we”) stores the following to run the service, and sells none of it.</p>
   <ul>
     <li><strong>Rounds and duels:</strong> the course, players’ names and handicaps, stakes, scores, who changed each score, and the settlement.</li>
     <li><strong>What you post:</strong> your display name, chat messages, Moments and live video, with sound. Location tags are removed from video before anyone can watch it.</li>
@@ -30,7 +30,7 @@
 <section>
   <h2>Deleting your data</h2>
   <p><strong>Settings, Delete my data</strong> removes your device from our server, with the rounds you host and your messages and Moments in other rounds.</p>
-  <p>Your name and scores on another host’s card stay part of that round. We also keep the store’s purchase record, no longer linked to your device, and any report that has already been emailed to us.</p>
+  <p>Your name and scores on another host’s card stay part of that round. We also keep the store’s purchase record, no longer linked to your device, a mute until its round is deleted, and any report that has already been emailed to us.</p>
   <p>Write to us for a copy of your data, or to correct or remove anything that you cannot reach from the app.</p>
 </section>
 <section>

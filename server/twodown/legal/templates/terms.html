@@ -4,7 +4,7 @@
 {% block sections %}
 <section>
   <h2>The service</h2>
-  <p>{{ operator_name }} runs the Two Down app and its watch pages. By using them you agree to these terms. No account is needed.</p>
+  <p>These terms are between you and {{ operator_name }} (“we”). You agree to them by using the app or its watch pages. No account is needed.</p>
 </section>
 <section>
   <h2>Bets and settlements</h2>
