@@ -44,7 +44,7 @@ class Resources:
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.redis = RedisLink(settings.redis_url, settings.redis_prefix)
         self.rate_limiter = RateLimiter(self.redis)
-        self.hub = Hub(settings, self.redis, self.create_session)
+        self.hub = Hub(settings, self.redis, self.engine)
 
     async def close(self) -> None:
         await self.redis.client.aclose()

@@ -20,7 +20,10 @@ def load_production_settings() -> Settings:
     try:
         settings = Settings()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        problems = [
+            ": ".join([*(str(name).upper() for name in detail["loc"][:1]), detail["msg"]])
+            for detail in error.errors()
+        ]
     else:
         problems = find_development_values(settings)
     if problems:

@@ -38,6 +38,7 @@ def test_missing_setting_is_named(monkeypatch, name):
         ("PUBLIC_URL", "http://twodown.test"),
         ("MEDIA_DIRECTORY", ".media"),
         ("CHAT_RATE_LIMIT", "often"),
+        ("GOOGLE_PACKAGE_NAME", "com.twodown.app"),
     ],
 )
 def test_development_or_invalid_value_is_named(monkeypatch, name, value):

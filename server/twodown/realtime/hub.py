@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 
 import structlog
 from redis.exceptions import RedisError
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from starlette.websockets import WebSocket
 
 from twodown.realtime.presence import Presence
@@ -34,12 +34,13 @@ class Channel:
 
 
 class Hub:
-    def __init__(
-        self, settings: Settings, redis: RedisLink, create_session: async_sessionmaker[AsyncSession]
-    ) -> None:
+    def __init__(self, settings: Settings, redis: RedisLink, engine: AsyncEngine) -> None:
         self._settings = settings
         self._redis = redis
-        self._create_session = create_session
+        # A lone read needs no transaction, which would triple its round trips.
+        self._create_session = async_sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        )
         self._presence = Presence(redis, 3 * settings.heartbeat_interval_seconds)
         self._topic = redis.build_key("events")
         self._channels: dict[str, Channel] = {}
@@ -85,20 +86,23 @@ class Hub:
 
     async def stream_events(
         self, websocket: WebSocket, code: str, read_revisions: RevisionReader, is_viewer: bool
-    ) -> None:
-        """Send the channel's events to an accepted socket until it closes."""
+    ) -> bool:
+        """Send events to an accepted socket until it closes. Return False for an unknown code."""
         subscriber = Subscriber(websocket, self._settings.socket_queue_size, is_viewer)
         channel = self._channels.setdefault(code, Channel(read_revisions))
         channel.subscribers.add(subscriber)
         try:
             # The revision is read after subscribing, so that no write falls between the two.
             revisions = await self._read_revisions({code: channel})
-            subscriber.enqueue(build_heartbeat(revisions.get(code)))
+            if code not in revisions:
+                return False
+            subscriber.enqueue(build_heartbeat(revisions[code]))
             self._changed_channels[code] = channel
             await subscriber.run()
+            self._changed_channels[code] = channel
+            return True
         finally:
             channel.subscribers.remove(subscriber)
-            self._changed_channels[code] = channel
             if not channel.subscribers:
                 del self._channels[code]
 

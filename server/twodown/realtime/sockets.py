@@ -16,18 +16,16 @@ async def serve_socket(
     A refusal is a close code, because browsers hide the status of a refused handshake.
     """
     resources: Resources = websocket.app.state.resources
+
+    async def stream_events(code: str) -> bool | None:
+        return await resources.hub.stream_events(websocket, code, read_revisions, is_viewer) or None
+
     await websocket.accept()
     try:
         async with resources.open_context() as context:
-
-            async def find_code(code: str) -> str | None:
-                return code if await read_revisions(context.session, [code]) else None
-
-            code = await look_up_code(context, websocket, typed_code, find_code)
-        if code is None:
+            was_found = await look_up_code(context, websocket, typed_code, stream_events)
+        if not was_found:
             await close_socket(websocket, CloseCode.NOT_FOUND)
-        else:
-            await resources.hub.stream_events(websocket, code, read_revisions, is_viewer)
     except RateLimitedError:
         await close_socket(websocket, CloseCode.RATE_LIMITED)
     except Exception as error:

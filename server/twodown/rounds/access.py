@@ -6,11 +6,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Path, Request
-from sqlalchemy import and_, bindparam, exists, select
+from fastapi.security import HTTPAuthorizationCredentials
+from sqlalchemy import and_, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twodown.codes.service import has_code, look_up_code, parse_code
 from twodown.context import Context, CurrentContext
+from twodown.devices.auth import hash_secret, require_device
 from twodown.devices.models import Device
 from twodown.rounds.errors import (
     HostOnlyError,
@@ -24,6 +26,7 @@ from twodown.rounds.models import Member, Mute, Round
 RoundId = Annotated[UUID, Path(alias="roundId")]
 
 SELECT_ROUND_BY_CODE = select(Round).where(Round.code == bindparam("code"))
+SELECT_REVISIONS = select(Round.code, Round.revision).where(Round.code == any_(bindparam("codes")))
 SELECT_ACCESS = (
     select(Round, Member)
     .outerjoin(
@@ -38,6 +41,13 @@ SELECT_ACCESS_BY_CODE = (
 )
 LOCK_ACCESS = SELECT_ACCESS.with_for_update(of=Round, key_share=True).execution_options(
     populate_existing=True
+)
+LOCK_ACCESS_BY_TOKEN = (
+    select(Round, Member)
+    .join(Member, Member.round_id == Round.id)
+    .join(Device, Device.id == Member.device_id)
+    .where(Round.id == bindparam("round_id"), Device.token_hash == bindparam("token_hash"))
+    .with_for_update(of=Round, key_share=True)
 )
 
 
@@ -98,6 +108,18 @@ async def require_member(
     return Access(row.Round, row.Member)
 
 
+async def require_member_by_token(
+    context: Context, credentials: HTTPAuthorizationCredentials | None, round_id: UUID
+) -> Access:
+    """Do the work of require_device and require_member in one query, for the busiest route."""
+    if credentials:
+        parameters = {"round_id": round_id, "token_hash": hash_secret(credentials.credentials)}
+        if row := (await context.session.execute(LOCK_ACCESS_BY_TOKEN, parameters)).first():
+            return Access(row.Round, row.Member)
+    # The separate checks tell the refusals apart.
+    return await require_member(context, await require_device(context, credentials), round_id)
+
+
 async def require_host(
     context: Context, device: Device, round_id: UUID, *, lock: bool = True
 ) -> Access:
@@ -128,5 +150,5 @@ async def require_unmuted(session: AsyncSession, member: Member) -> None:
 
 
 async def read_round_revisions(session: AsyncSession, codes: Collection[str]) -> dict[str, int]:
-    rows = await session.execute(select(Round.code, Round.revision).where(Round.code.in_(codes)))
+    rows = await session.execute(SELECT_REVISIONS, {"codes": list(codes)})
     return {row.code: row.revision for row in rows}

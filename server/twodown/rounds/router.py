@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query, Request, WebSocket
 
 from twodown.context import CurrentContext
-from twodown.devices.auth import CurrentDevice, OptionalDevice
+from twodown.devices.auth import BearerCredentials, CurrentDevice, OptionalDevice
 from twodown.realtime.sockets import serve_socket
 from twodown.rounds import members, presses, schemas, scores, service, settlement, terms
 from twodown.rounds.access import (
@@ -15,7 +15,7 @@ from twodown.rounds.access import (
     get_round_by_code,
     read_round_revisions,
     require_host,
-    require_member,
+    require_member_by_token,
 )
 from twodown.rounds.errors import RoundNotFoundError
 from twodown.rounds.snapshot import build_snapshot
@@ -29,9 +29,12 @@ router = APIRouter(prefix="/rounds", tags=["rounds"])
 
 @router.put("/{roundId}/scores")
 async def write_scores(
-    context: CurrentContext, device: CurrentDevice, round_id: RoundId, body: schemas.ScoresWrite
+    context: CurrentContext,
+    credentials: BearerCredentials,
+    round_id: RoundId,
+    body: schemas.ScoresWrite,
 ) -> schemas.ScoresResult:
-    access = await require_member(context, device, round_id)
+    access = await require_member_by_token(context, credentials, round_id)
     return await scores.write_scores(context, access, body)
 
 

@@ -1,6 +1,4 @@
-from uuid import UUID
-
-from sqlalchemy import bindparam, select
+from sqlalchemy import JSON, Label, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twodown.context import Context
@@ -9,9 +7,13 @@ from twodown.live import hooks as live_hooks
 from twodown.rounds import schemas
 from twodown.rounds.access import can_score, is_muted
 from twodown.rounds.models import LateScore, Member, Player, Round, Settlement, TermChange
-from twodown.rounds.queries import build_score_query, list_manual_presses, list_scores
+from twodown.rounds.queries import SELECT_MANUAL_PRESSES, SELECT_SCORES, build_score_query
 
 MAX_TERM_CHANGE_COUNT = 20
+ROUND_FIELDS = [
+    *schemas.RoundDetails.model_fields,
+    *("code", "status", "revision", "finished_at", "card_updated_at"),
+]
 
 SELECT_PLAYERS_WITH_CLAIMS = (
     select(Player.__table__, Member.id.is_not(None).label("is_claimed"))
@@ -25,7 +27,26 @@ SELECT_TERM_CHANGES = (
     .order_by(TermChange.revision.desc(), TermChange.position.desc())
     .limit(MAX_TERM_CHANGE_COUNT)
 )
-SELECT_LATE_SCORES = build_score_query(LateScore).order_by(LateScore.updated_at)
+SELECT_SETTLEMENT = select(
+    *(getattr(Settlement, name) for name in schemas.Settlement.model_fields)
+).where(Settlement.round_id == bindparam("round_id"))
+
+
+def aggregate_rows(name: str, query: Select[*tuple[object, ...]]) -> Label[object]:
+    """Turn the rows of `query` into one column that holds a JSON array of objects."""
+    rows = select(func.to_json(query.subquery().table_valued())).scalar_subquery()
+    return func.array_to_json(func.array(rows), type_=JSON).label(name)
+
+
+# One round trip: after a finish or a reconnect, all of a round's viewers ask at once.
+SELECT_CHILDREN = select(
+    aggregate_rows("players", SELECT_PLAYERS_WITH_CLAIMS),
+    aggregate_rows("scores", SELECT_SCORES),
+    aggregate_rows("manual_presses", SELECT_MANUAL_PRESSES),
+    aggregate_rows("term_changes", SELECT_TERM_CHANGES),
+    aggregate_rows("settlements", SELECT_SETTLEMENT),
+    aggregate_rows("late_scores", build_score_query(LateScore).order_by(LateScore.updated_at)),
+)
 
 
 async def build_snapshot(
@@ -33,43 +54,22 @@ async def build_snapshot(
 ) -> schemas.RoundSnapshot:
     """Read the round's children after the round itself, so none is older than its revision."""
     session = context.session
+    children = (await session.execute(SELECT_CHILDREN, {"round_id": golf_round.id})).one()
     role = member.role if member else None
     is_duel_shown = golf_round.duel_id is not None and role in {"host", "player"}
     return schemas.RoundSnapshot(
-        **{name: getattr(golf_round, name) for name in schemas.RoundDetails.model_fields},
-        code=golf_round.code,
-        status=golf_round.status,
-        revision=golf_round.revision,
-        finished_at=golf_round.finished_at,
-        card_updated_at=golf_round.card_updated_at,
-        players=await list_players_with_claims(session, golf_round.id),
-        scores=await list_scores(session, golf_round.id),
-        manual_presses=await list_manual_presses(session, golf_round.id),
-        term_changes=await list_term_changes(session, golf_round.id),
-        settlement=await find_settlement(session, golf_round),
+        **{name: getattr(golf_round, name) for name in ROUND_FIELDS},
+        players=children.players,
+        scores=children.scores,
+        manual_presses=children.manual_presses,
+        term_changes=children.term_changes[::-1],
+        settlement=next(iter(children.settlements), None) if golf_round.finished_at else None,
+        late_scores=children.late_scores if role == "host" else [],
         viewer_count=await context.hub.get_viewer_count(golf_round.code),
         live=await live_hooks.find_summary(context, golf_round),
         duel=await duel_hooks.find_summary(context, golf_round) if is_duel_shown else None,
         membership=await build_membership(session, golf_round, member) if member else None,
-        late_scores=(
-            await list_scores(session, golf_round.id, SELECT_LATE_SCORES) if role == "host" else []
-        ),
     )
-
-
-async def list_players_with_claims(session: AsyncSession, round_id: UUID) -> list[schemas.Player]:
-    rows = await session.execute(SELECT_PLAYERS_WITH_CLAIMS, {"round_id": round_id})
-    return [schemas.Player.model_validate(row._asdict()) for row in rows]
-
-
-async def list_term_changes(session: AsyncSession, round_id: UUID) -> list[schemas.TermChange]:
-    changes = await session.scalars(SELECT_TERM_CHANGES, {"round_id": round_id})
-    return [schemas.TermChange.model_validate(change) for change in reversed(changes.all())]
-
-
-async def find_settlement(session: AsyncSession, golf_round: Round) -> schemas.Settlement | None:
-    settlement = await session.get(Settlement, golf_round.id) if golf_round.finished_at else None
-    return schemas.Settlement.model_validate(settlement) if settlement else None
 
 
 async def build_membership(
