@@ -8,6 +8,7 @@ export const useStyles = createStyles(({colors}) => ({
     gap: spacing.xs,
     paddingHorizontal: 10,
     borderRadius: radius.pill,
-    backgroundColor: colors.scrim,
+    // Opaque, because coloured text loses its contrast over a bright sky.
+    backgroundColor: colors.control,
   },
 }));
