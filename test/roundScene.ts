@@ -1,26 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {evaluateRound} from 'domain/nassau';
-
 import {buildSnapshot, ROUND_ID} from './factories';
 import {type RenderOptions, renderScene} from './renderScene';
 
-/** Builds the snapshot overrides of a round that was finished on `holeWinners`. */
-export function buildFinish(holeWinners: string) {
-  const result = evaluateRound(buildSnapshot({holeWinners}));
-  const finishedAt = new Date().toISOString();
-  return {
-    holeWinners,
-    status: 'finished' as const,
-    finishedAt,
-    settlement: {
-      earlyEnd: null,
-      netCentsByPlayer: result.netCentsByPlayer,
-      lines: result.settlementLines,
-      computedAt: finishedAt,
-    },
-  };
-}
+/** Matches the label of a press's row in a list of bets. */
+export const ANY_PRESS = /^(Front nine|Back nine|Total), Press, /;
 
 /** Renders a scene of the round that `buildSnapshot(overrides)` builds. */
 export function renderRound(

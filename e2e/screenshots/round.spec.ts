@@ -1,63 +1,21 @@
 import type {Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
 
-import {buildScores, COURSES} from 'test/nassau';
+import {buildScores} from 'test/nassau';
 
-import {
-  hostRound,
-  type HostedRoundOptions,
-  registerDevice,
-} from '../support/api';
+import {hostRound, registerDevice} from '../support/api';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {hostFourBall} from '../support/fourBall';
 import {openRoundAs} from '../support/openRoundAs';
 import {openTab, scoreHole} from '../support/scoreHole';
 import {getButton} from '../support/setUpRound';
 
-const CARDS = [
-  [4, 2, 4, 5, 4, 4, 4, 3, 5, 5, 3, 5, 3, 4, 5, 4, 4, 4],
-  [5, 4, 5, 5, 7, 6, 5, 4, 5, 6, 4, 5, 4, 5, 6, 5, 4, 5],
-  [5, 3, 4, 4, 6, 7, 5, 3, 4, 7, 3, 4, 4, 5, 5, 5, 5, 5],
-  [6, 5, 5, 6, 7, 'X', 6, 4, 6, 7, 5, 6, 4, 6, 7, 6, 5, 6],
-] as const;
-const HANDICAPS = [4, 12, 8, 17];
-const NAMES = ['Maya', 'Theo', 'Jordan', 'Sam'];
 const LONG_NAMES = [
   'Christopher Featherstone',
   'Wolfeschlegelsteinhausen',
   'Maximiliana Montgomery-W',
   'Bartholomew Cunningham 3',
 ];
-
-/** Hosts a handicapped 4-Ball with its first `holeCount` holes scored. */
-async function hostFourBall(
-  holeCount: number,
-  {names = NAMES, ...options}: HostedRoundOptions & {names?: string[]} = {},
-) {
-  const players = names.map((name, index) => ({
-    id: randomUUID(),
-    name,
-    handicapIndex: HANDICAPS[index] ?? 0,
-    team: index < 2 ? ('A' as const) : ('B' as const),
-  }));
-  const {host, round} = await hostRound({
-    courseName: 'Mid Pines',
-    holes: COURSES[1]?.holes,
-    format: 'fourball',
-    allowancePct: 90,
-    stakeCents: 500,
-    autoPressMode: 'standard',
-    players,
-    ...options,
-  });
-  const scores = players.flatMap(({id}, index) =>
-    buildScores(id, CARDS[index]?.slice(0, holeCount) ?? []),
-  );
-  if (scores.length > 0) {
-    await host.writeScores(round, scores);
-  }
-  return {host, round};
-}
 
 /** Captures the sheet that the button `name` opens. */
 async function captureSheet(page: Page, name: string | RegExp, file: string) {
@@ -148,9 +106,8 @@ test('the finish', async ({openPhone}) => {
 test('a finish on a card that changed', async ({openPhone}) => {
   const page = await openPhone();
   const {host, round} = await hostRound({holeWinners: 'H'.repeat(18)});
-  await openRoundAs(page, host, round);
   await page.routeWebSocket(/socket/, socket => socket.close());
-  await page.reload();
+  await openRoundAs(page, host, round);
   await page.context().setOffline(true);
   await getButton(page, 'Finish Round').click();
   await captureScreen(page, 'settlement-all-square');

@@ -31,4 +31,10 @@ export const useStyles = createStyles(({colors}) => ({
     gap: spacing.xs,
   },
   title: {flex: 1},
+  betTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
 }));

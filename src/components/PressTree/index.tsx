@@ -1,13 +1,21 @@
 import {memo, useMemo} from 'react';
 
 import {BetSections, type BetSectionsFrame} from 'components/BetSections';
-import type {Bet} from 'domain/nassau';
+import type {Bet, Segment} from 'domain/nassau';
 import {getBranches, type Match} from 'features/match';
 
 import {PressRow} from './PressRow';
 
 const FULL_INDENT = 22;
-const MAX_TREE_WIDTH = 72;
+const MAX_TREE_WIDTH = 80;
+
+/** Narrows the indent so that a segment's deepest press keeps room for its text. */
+function getIndent(bets: readonly Bet[], segment: Segment): number {
+  const depths = bets
+    .filter(bet => bet.segment === segment)
+    .map(bet => bet.depth);
+  return Math.min(FULL_INDENT, MAX_TREE_WIDTH / Math.max(...depths));
+}
 
 /** What the host may do to the bets. Without it the tree is read-only. */
 export type PressControls = {
@@ -27,8 +35,14 @@ export const PressTree = memo(function PressTreeList({
 }: Props) {
   const {bets} = match.result;
   const branchesByKey = useMemo(() => getBranches(bets), [bets]);
-  const maxDepth = Math.max(...bets.map(bet => bet.depth));
-  const indent = Math.min(FULL_INDENT, MAX_TREE_WIDTH / maxDepth);
+  const indents = useMemo(
+    () => ({
+      front: getIndent(bets, 'front'),
+      back: getIndent(bets, 'back'),
+      total: getIndent(bets, 'total'),
+    }),
+    [bets],
+  );
   return (
     <BetSections
       {...frame}
@@ -38,7 +52,7 @@ export const PressTree = memo(function PressTreeList({
           bet={bet}
           earlyEnd={match.earlyEnd}
           branches={branchesByKey.get(bet.key)}
-          indent={indent}
+          indent={indents[bet.segment]}
           controls={controls}
         />
       )}

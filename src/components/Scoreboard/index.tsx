@@ -24,7 +24,12 @@ const SidePanel = memo(function SidePanelView({
   return (
     <View style={styles.side}>
       <Gradient {...GRADIENTS[side]} />
-      <Text variant="label" color="onFill" align={align} numberOfLines={1}>
+      <Text
+        variant="label"
+        color="onFill"
+        align={align}
+        numberOfLines={2}
+        style={styles.names}>
         {names}
       </Text>
       <Text variant="micro" color="onFill" align={align} numberOfLines={1}>

@@ -15,7 +15,9 @@ export const useStyles = createStyles(() => ({
     justifyContent: 'center',
     gap: 1,
     paddingHorizontal: 10,
+    paddingVertical: 3,
   },
+  names: {lineHeight: 17},
   center: {
     minWidth: '27%',
     alignItems: 'center',

@@ -115,8 +115,9 @@ const NineSwitch = memo(function NineSwitchView({
 const TotalHeader = memo(function TotalHeaderView({
   nine,
   par,
+  hasRoundTotal,
   isCompact,
-}: EndProps & {par: number}) {
+}: EndProps & {par: number; hasRoundTotal: boolean}) {
   const styles = useStyles();
   return (
     <GridCell
@@ -132,7 +133,7 @@ const TotalHeader = memo(function TotalHeaderView({
           </Text>
         }
         par={par}
-        index=""
+        index={hasRoundTotal ? translate('match.card.roundTotal') : ''}
         isCompact={isCompact}
       />
     </GridCell>
@@ -142,6 +143,7 @@ const TotalHeader = memo(function TotalHeaderView({
 type Props = EndProps & {
   holes: readonly Hole[];
   par: number;
+  hasRoundTotal: boolean;
   highlightedHole: number | null;
   onToggleNine: () => void;
   onHolePress?: (hole: number) => void;
@@ -151,6 +153,7 @@ export function HeaderRow({
   nine,
   holes,
   par,
+  hasRoundTotal,
   highlightedHole,
   isCompact,
   onToggleNine,
@@ -169,7 +172,12 @@ export function HeaderRow({
           onPress={onHolePress}
         />
       ))}
-      <TotalHeader nine={nine} par={par} isCompact={isCompact} />
+      <TotalHeader
+        nine={nine}
+        par={par}
+        hasRoundTotal={hasRoundTotal}
+        isCompact={isCompact}
+      />
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function PlayerRow({row, nine, isCompact, onCellPress}: Props) {
         </Text>
         {roundTotal !== '' && (
           <Text variant="micro" color="textSecondary" style={styles.roundTotal}>
-            {`${translate('match.card.roundTotal')} ${roundTotal}`}
+            {roundTotal}
           </Text>
         )}
       </GridCell>

@@ -51,6 +51,7 @@ export function ScorecardGrid({
         nine={nine}
         holes={holes}
         par={par}
+        hasRoundTotal={rows.some(row => row.roundTotal !== '')}
         highlightedHole={highlightedHole}
         isCompact={isCompact}
         onToggleNine={onToggleNine}

@@ -39,7 +39,7 @@ export const useStyles = createStyles(({colors}) => ({
   endTitle: {fontSize: 12, lineHeight: 16},
 
   row: {
-    minHeight: 41,
+    minHeight: 40,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderColor: colors.border,
@@ -50,8 +50,8 @@ export const useStyles = createStyles(({colors}) => ({
   label: {justifyContent: 'center', paddingLeft: spacing.sm},
   name: {fontSize: 13, lineHeight: 18},
   total: {alignItems: 'center', justifyContent: 'center'},
-  nineTotal: {fontFamily: fonts.black, fontSize: 15, lineHeight: 18},
-  roundTotal: {fontSize: 8.5, lineHeight: 10},
+  nineTotal: {fontFamily: fonts.black, fontSize: 15, lineHeight: 17},
+  roundTotal: {lineHeight: 12},
 
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   winnerA: {backgroundColor: colors.sideATint},

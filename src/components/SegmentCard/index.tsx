@@ -38,15 +38,13 @@ export function SegmentCard({match, baseBet}: Props) {
         </View>
         <BetStatusPill bet={baseBet} />
       </View>
+      <MarginChart result={result} segment={segment} />
       {baseBet.status !== 'pending' && (
-        <>
-          <MarginChart result={result} segment={segment} />
-          <Text variant="caption" color="textSecondary">
-            {formatHolesWon(
-              holes.map(hole => result.holeResults[hole - 1] ?? null),
-            )}
-          </Text>
-        </>
+        <Text variant="caption" color="textSecondary">
+          {formatHolesWon(
+            holes.map(hole => result.holeResults[hole - 1] ?? null),
+          )}
+        </Text>
       )}
     </Card>
   );

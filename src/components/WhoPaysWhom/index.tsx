@@ -41,12 +41,16 @@ export function WhoPaysWhom({match}: {match: Match}) {
           role="img"
           aria-label={sentence}
           style={styles.row}>
-          {renderPlayer(from)}
-          <View>
-            <Icon icon={ArrowRight} size={16} color="textSecondary" />
+          <View style={styles.players}>
+            <View style={styles.player}>{renderPlayer(from)}</View>
+            <View style={styles.player}>
+              <View>
+                <Icon icon={ArrowRight} size={16} color="textSecondary" />
+              </View>
+              {renderPlayer(to)}
+            </View>
           </View>
-          {renderPlayer(to)}
-          <Text variant="heading" color="gold" style={styles.amount}>
+          <Text variant="heading" color="gold">
             {amount}
           </Text>
         </View>

@@ -10,6 +10,12 @@ export const useStyles = createStyles(({colors}) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  players: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  player: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   name: {flexShrink: 1},
-  amount: {marginLeft: 'auto'},
 }));

@@ -51,17 +51,20 @@ function formatPresses(
     : translate(`round.feedback.presses${change}`, {count: presses.length});
 }
 
-/** "Maya +$10" for the side that gained, or null when no money moved. */
+/** "Maya +$10" or "A +$10 each" for the side that gained, or null when no money moved. */
 function formatMoneyChange(before: Match, after: Match): string | null {
   const gainCents = getSideNetCents(after, 'A') - getSideNetCents(before, 'A');
   const gainingSide = getLeader(gainCents);
-  return (
-    gainingSide &&
-    translate('round.feedback.money', {
-      names: joinNames(getSideNames(after.players, gainingSide)),
-      amount: formatNet(Math.abs(gainCents), after.currency),
-    })
-  );
+  if (!gainingSide) {
+    return null;
+  }
+  const names = getSideNames(after.players, gainingSide);
+  return translate('round.feedback.money', {
+    count: names.length,
+    name: joinNames(names),
+    side: gainingSide,
+    amount: formatNet(Math.abs(gainCents), after.currency),
+  });
 }
 
 function joinDetails(details: (string | null)[]): string | null {

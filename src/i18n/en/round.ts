@@ -46,7 +46,7 @@ export const round = {
     pressesAdded: '%{count} presses added',
     pressRemoved: 'Press removed: %{segment}, %{holes}',
     pressesRemoved: '%{count} presses removed',
-    money: '%{names} %{amount}',
+    money: {one: '%{name} %{amount}', other: '%{side} %{amount} each'},
     noMoneyChange: 'No money moved',
     nothingChanged: 'No presses or money changed',
   },

@@ -2,7 +2,13 @@ import {screen, within} from '@testing-library/react-native';
 
 import {ALEX, SAM} from 'test/factories';
 import {COURSES} from 'test/nassau';
-import {openTab, pressButton, renderRound, tapKeys} from 'test/roundScene';
+import {
+  ANY_PRESS,
+  openTab,
+  pressButton,
+  renderRound,
+  tapKeys,
+} from 'test/roundScene';
 
 /** Returns the row of the bet whose segment, kind and holes are `name`. */
 function getBetRow(name: string) {
@@ -52,7 +58,7 @@ describe('acceptance check 2: Standard auto-press', () => {
     await winSecondHole();
     openTab('Presses');
 
-    expect(screen.getAllByText(/^Press · /)).toHaveLength(1);
+    expect(screen.getAllByLabelText(ANY_PRESS)).toHaveLength(1);
     expect(
       getBetRow('Front nine, Press, Holes 3–9').getByText(
         /B was 2 down after 2/,

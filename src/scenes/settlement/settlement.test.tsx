@@ -1,6 +1,7 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
 
-import {buildFinish, pressButton, renderRound} from 'test/roundScene';
+import {buildFinish} from 'test/buildFinish';
+import {pressButton, renderRound} from 'test/roundScene';
 
 // A wins the front nine and the total; B wins the back nine.
 const FINISH = buildFinish('AAHHHHHHHBHHHHHHHH');

@@ -1,8 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {roundRemoved} from 'data/redux/rounds';
+import {buildFinish} from 'test/buildFinish';
 import {buildRoundScore, ROUND_ID} from 'test/factories';
-import {buildFinish, renderRound} from 'test/roundScene';
+import {renderRound} from 'test/roundScene';
 
 function renderViewer(overrides: Parameters<typeof renderRound>[0] = {}) {
   return renderRound({role: 'viewer', ...overrides}, {scene: 'Viewer'});

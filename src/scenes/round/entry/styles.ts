@@ -38,7 +38,7 @@ export const useStyles = createStyles(({colors}) => ({
   },
   previousHole: {marginLeft: -spacing.md, marginRight: -spacing.xs},
   holeTitles: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
@@ -46,7 +46,8 @@ export const useStyles = createStyles(({colors}) => ({
     marginRight: -spacing.sm,
   },
   holeDetail: {fontSize: 12},
-  holeAction: {marginLeft: 'auto'},
+  // A fixed slot keeps the next-hole arrow in place from hole to hole.
+  holeAction: {minWidth: 86},
   holeButton: {paddingHorizontal: spacing.md},
 
   feedback: {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {openTab, pressButton, renderRound} from 'test/roundScene';
+import {ANY_PRESS, openTab, pressButton, renderRound} from 'test/roundScene';
 
 const MANUAL_PRESS = {parentKey: 'front', startHole: 2};
 const LARGEST_TREE = {
@@ -36,7 +36,7 @@ it('cancels a manual press whose start hole has no score', async () => {
   await pressButton('Cancel Front nine, Press, Holes 2–9');
   await pressButton('Cancel press');
 
-  expect(screen.queryByText(/^Press · /)).toBeNull();
+  expect(screen.queryByLabelText(ANY_PRESS)).toBeNull();
 });
 
 it('offers no cancel once the start hole has a score', async () => {
@@ -44,7 +44,7 @@ it('offers no cancel once the start hole has a score', async () => {
 
   openTab('Presses');
 
-  expect(screen.getByText('Press · Holes 2–9')).toBeVisible();
+  expect(screen.getByLabelText('Front nine, Press, Holes 2–9')).toBeVisible();
   expect(screen.queryByRole('button', {name: /^Cancel/})).toBeNull();
 });
 
@@ -72,7 +72,7 @@ it('mounts only the first rows of the 605-bet tree', async () => {
 
   openTab('Presses');
 
-  expect(screen.getAllByText(/^Press · /).length).toBeLessThan(30);
+  expect(screen.getAllByLabelText(ANY_PRESS).length).toBeLessThan(30);
 });
 
 it("hides a long segment's presses to reach the next segment", async () => {
@@ -81,5 +81,7 @@ it("hides a long segment's presses to reach the next segment", async () => {
 
   await pressButton(/^Front nine/);
 
-  expect(screen.getByText('Base bet · Holes 10–18')).toBeVisible();
+  expect(
+    screen.getByLabelText('Back nine, Base bet, Holes 10–18'),
+  ).toBeVisible();
 });

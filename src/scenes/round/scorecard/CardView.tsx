@@ -22,7 +22,7 @@ type Props = {
 /** The card, on the highlighted hole's nine until the user turns it over. */
 export function CardView({highlightedHole, hasSummary, ...handlers}: Props) {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact() && !hasSummary;
   const {round, match} = useLoadedRound();
   const {bets} = match.result;
   const followedHole =
@@ -56,7 +56,7 @@ export function CardView({highlightedHole, hasSummary, ...handlers}: Props) {
       <View style={styles.statuses}>
         <SegmentStatuses bets={bets} />
       </View>
-      {hasSummary && totalBet && totalBet.status !== 'pending' && (
+      {hasSummary && totalBet && (
         <SegmentCard match={match} baseBet={totalBet} />
       )}
     </ScrollView>
