@@ -116,6 +116,7 @@ export const duels = {
     cancel: 'Cancel Duel',
     cancelTitle: 'Cancel this duel?',
     cancelMessage: 'Its code stops working. Your own round carries on.',
+    confirmCancel: 'Yes, cancel it',
     keep: 'Keep it',
   },
 

@@ -41,7 +41,7 @@ function CancelButton({roundId, duelId}: {roundId: string; duelId: string}) {
         isOpen={isConfirming}
         title={translate('duels.open.cancelTitle')}
         message={translate('duels.open.cancelMessage')}
-        confirmLabel={translate('duels.open.cancel')}
+        confirmLabel={translate('duels.open.confirmCancel')}
         cancelLabel={translate('duels.open.keep')}
         isLoading={cancellation.isPending}
         error={

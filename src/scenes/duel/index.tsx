@@ -14,7 +14,7 @@ import {LiveDuel} from './LiveDuel';
 import {OpenDuel} from './OpenDuel';
 import {TabPage} from './TabPage';
 
-export function DuelTab({roundId}: {roundId: string; isActive: boolean}) {
+export function DuelTab({roundId}: {roundId: string; isActive?: boolean}) {
   const round = useRound(roundId);
   const view = useDuelView(round);
   const isOffline = useAppSelector(selectIsOffline);
