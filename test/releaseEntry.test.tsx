@@ -58,7 +58,10 @@ describe.each([
       .mockImplementation(request => fakeApi.fetch(request as Request));
   });
 
-  afterEach(() => fakeApi.failUnansweredRequests());
+  afterEach(() => {
+    screen.unmount();
+    fakeApi.failUnansweredRequests();
+  });
 
   it('opens on Home with no sample data and no error', async () => {
     renderRelease();
