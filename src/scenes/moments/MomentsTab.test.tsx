@@ -160,9 +160,8 @@ describe('playback', () => {
       }),
     );
 
-    await waitFor(() =>
-      expect(screen.queryByRole('button', {name: 'Pause'})).toBeNull(),
-    );
+    await screen.findByText('No Moments yet');
+    expect(screen.queryByRole('button', {name: 'Pause'})).toBeNull();
   });
 });
 
@@ -208,10 +207,9 @@ describe('actions', () => {
     await screen.findByText('Report this Moment?');
     await pressButton('Report Moment');
 
-    await waitFor(() =>
-      expect(handleReport).toHaveBeenCalledWith(
-        expect.objectContaining({targetType: 'moment', targetId: moment.id}),
-      ),
+    await screen.findByText(/^Reported/);
+    expect(handleReport).toHaveBeenCalledWith(
+      expect.objectContaining({targetType: 'moment', targetId: moment.id}),
     );
   });
 

@@ -13,6 +13,7 @@ export function ProgressBar({
   const percent = Math.min(100, fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

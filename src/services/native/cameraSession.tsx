@@ -24,6 +24,9 @@ const CONSTRAINTS: Constraint[] = [
   {fps: 30},
 ];
 
+// iOS otherwise mutes haptics while the microphone is open, and scores are entered on Go Live.
+const SESSION_OPTIONS = {allowHapticsAndSystemSoundsPlayback: true};
+
 export async function openNativeCameraSession(
   initialSettings: CameraSettings,
 ): Promise<CameraSession> {
@@ -38,16 +41,19 @@ export async function openNativeCameraSession(
       targetBitRate: CAMERA_BIT_RATES[settings.resolution],
       enableAudio: !settings.isMuted,
     });
-    await session.configure([
-      {
-        input: settings.facing,
-        outputs: [
-          {output: previewOutput, mirrorMode: 'auto'},
-          {output, mirrorMode: 'off'},
-        ],
-        constraints: [{resolutionBias: output}, ...CONSTRAINTS],
-      },
-    ]);
+    await session.configure(
+      [
+        {
+          input: settings.facing,
+          outputs: [
+            {output: previewOutput, mirrorMode: 'auto'},
+            {output, mirrorMode: 'off'},
+          ],
+          constraints: [{resolutionBias: output}, ...CONSTRAINTS],
+        },
+      ],
+      SESSION_OPTIONS,
+    );
     return output;
   }
 
