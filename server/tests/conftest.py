@@ -14,8 +14,9 @@ from dev.settings import DevSettings
 from tests.factories import Phone, create_round, join_round, register_phone
 from tests.servers import serve_app
 from twodown.app import create_app
-from twodown.context import Integrations
+from twodown.context import Integrations, Resources
 from twodown.models import Base
+from twodown.task_queue import create_celery
 from twodown.worker import create_worker
 
 
@@ -55,15 +56,21 @@ def queued_tasks():
     return []
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Routes are slow to build, so tests share the app and replace its resources."""
+    return create_app(DevSettings(), Integrations(purchase_verifiers={}))
+
+
 @pytest.fixture
-async def app(settings, integrations, queued_tasks, monkeypatch):
+async def app(shared_app, settings, integrations, queued_tasks, monkeypatch):
     """The running app, on an empty database."""
-    app = create_app(settings, integrations)
-    resources = app.state.resources
+    app = shared_app
+    resources = app.state.resources = Resources(settings, integrations, create_celery(settings))
     monkeypatch.setattr(resources.celery, "send_task", lambda *task: queued_tasks.append(task))
+    deletes = "".join(f"DELETE FROM {table.name};" for table in Base.metadata.sorted_tables[::-1])
     async with resources.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(text(f"DELETE FROM {table.name}"))
+        await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
     async with app.router.lifespan_context(app):
         yield app
 

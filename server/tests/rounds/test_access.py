@@ -12,8 +12,7 @@ from tests.factories import (
     post_message,
     read_json,
 )
-from twodown.app import create_router
-from twodown.openapi import build_openapi
+from twodown.export_openapi import build_openapi
 
 ROLES = ["host", "player", "viewer", "stranger", "anonymous"]
 HOST = {"host"}
@@ -104,7 +103,7 @@ async def test_other_roles_are_refused_and_change_nothing(
 def test_table_covers_every_round_and_chat_route_by_id():
     documented_routes = {
         (method.upper(), path.removeprefix("/rounds/{roundId}"))
-        for path, operations in build_openapi(create_router())["paths"].items()
+        for path, operations in build_openapi()["paths"].items()
         for method, operation in operations.items()
         if path.startswith("/rounds/{roundId}") and operation["tags"][0] in {"rounds", "chat"}
     }
