@@ -30,6 +30,8 @@ test('Share and the choice of player', async ({openPhone}) => {
     displayName: 'Maximiliana Featherstone',
     playerName: 'Maximiliana Featherstone',
   });
+  await expect(host.getByRole('status')).toBeHidden();
+  await host.getByText('Priya', {exact: true}).scrollIntoViewIfNeeded();
   await captureScreen(host, 'share-members');
 
   await host.getByRole('button', {name: 'Release'}).click();

@@ -10,6 +10,7 @@ import {IconButton} from 'components/IconButton';
 import {Logo} from 'components/Logo';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {AttentionBanner} from 'features/sync/AttentionBanner';
 import {SyncBanner} from 'features/sync/SyncBanner';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
@@ -100,6 +101,7 @@ export function HomeScene({navigation}: SceneProps<'Home'>) {
         </>
       }>
       <SyncBanner style={styles.banner} />
+      <AttentionBanner onOpen={openRound} style={styles.banner} />
       <FlatList
         data={items}
         renderItem={renderItem}

@@ -12,7 +12,7 @@ export const useStyles = createStyles(({colors}) => ({
   appName: {flex: 1, marginLeft: spacing.md, fontSize: 24, lineHeight: 32},
   actions: {flexDirection: 'row', gap: spacing.sm},
 
-  banner: {marginHorizontal: spacing.md},
+  banner: {marginHorizontal: spacing.md, marginBottom: spacing.xs},
   list: {flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
   heading: {
     paddingHorizontal: spacing.xs,

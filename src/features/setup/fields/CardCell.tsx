@@ -1,5 +1,5 @@
 import {useState, type Ref} from 'react';
-import {TextInput} from 'react-native';
+import {TextInput, View} from 'react-native';
 
 import {translate} from 'i18n';
 import {MAX_FONT_SCALE, useTheme} from 'theme';
@@ -52,34 +52,38 @@ export function CardCell({
     }
   }
 
+  const isOneDigit = (typedText || value).length < 2;
   return (
-    <TextInput
-      ref={ref}
-      aria-label={translate(`setup.card.cell.${row}`, {number: holeNumber})}
-      aria-invalid={isInvalid}
-      value={typedText ?? value}
-      placeholder={value}
-      placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.gold}
-      keyboardType="number-pad"
-      keyboardAppearance={themeName === 'dark' ? 'dark' : 'light'}
-      returnKeyType="next"
-      submitBehavior="submit"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onFocus={() => setTypedText('')}
-      onBlur={() => setTypedText(null)}
-      onChangeText={changeText}
-      onSubmitEditing={() => onMove(1)}
-      onKeyPress={({nativeEvent}) => {
-        if (nativeEvent.key === 'Backspace' && typedText === '') {
-          onMove(-1);
-        }
-      }}
-      style={[
-        styles.input,
-        isInvalid && styles.invalidInput,
-        typedText !== null && styles.focusedInput,
-      ]}
-    />
+    <View style={styles.fill}>
+      <TextInput
+        ref={ref}
+        aria-label={translate(`setup.card.cell.${row}`, {number: holeNumber})}
+        aria-invalid={isInvalid}
+        value={typedText ?? value}
+        placeholder={value}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.gold}
+        keyboardType="number-pad"
+        keyboardAppearance={themeName === 'dark' ? 'dark' : 'light'}
+        returnKeyType="next"
+        submitBehavior="submit"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onFocus={() => setTypedText('')}
+        onBlur={() => setTypedText(null)}
+        onChangeText={changeText}
+        onSubmitEditing={() => onMove(1)}
+        onKeyPress={({nativeEvent}) => {
+          if (nativeEvent.key === 'Backspace' && typedText === '') {
+            onMove(-1);
+          }
+        }}
+        style={[
+          styles.input,
+          isOneDigit && styles.oneDigitInput,
+          isInvalid && styles.invalidInput,
+          typedText !== null && styles.focusedInput,
+        ]}
+      />
+    </View>
   );
 }

@@ -20,9 +20,12 @@ export function PlayerRow({slotIndex, number, nextSlotIndex}: Props) {
   const styles = useStyles();
   const {control, setFocus} = useRoundFormContext();
   const name = toTextFieldProps(
-    useController({control, name: `players.${slotIndex}.name`,
-// A change here can also resolve another player's duplicate name.
-rules: {deps: 'players'}}),
+    useController({
+      control,
+      name: `players.${slotIndex}.name`,
+      // A change here can also resolve another player's duplicate name.
+      rules: {deps: 'players'},
+    }),
   );
   const handicap = toTextFieldProps(
     useController({control, name: `players.${slotIndex}.handicap`}),
@@ -62,7 +65,6 @@ rules: {deps: 'players'}}),
             }
           }}
           containerStyle={styles.handicapColumn}
-          style={styles.centeredText}
         />
       </View>
       <FieldError message={name.error} />

@@ -58,7 +58,6 @@ export function PlayersSection({isRosterLocked}: Props) {
               aria-hidden
               variant="caption"
               color="textSecondary"
-              align="center"
               style={styles.handicapColumn}>
               {translate('setup.players.handicap')}
             </Text>

@@ -25,10 +25,12 @@ export const useCardStyles = createStyles(({colors}) => ({
   holeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   holeNumber: {width: 26, paddingRight: 2},
   input: {
-    flex: 1,
-    minWidth: 0,
+    width: '100%',
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
+    // Centred by padding: on Android, a drag that starts on an input with
+    // `textAlign: 'center'` does not scroll the screen.
+    paddingLeft: '28%',
     backgroundColor: colors.control,
     borderColor: colors.control,
     borderRadius: radius.control,
@@ -36,11 +38,11 @@ export const useCardStyles = createStyles(({colors}) => ({
     color: colors.text,
     fontFamily: fonts.black,
     fontSize: 18,
-    textAlign: 'center',
     // The border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  oneDigitInput: {paddingLeft: '38%'},
   focusedInput: {borderColor: colors.gold},
   invalidInput: {
     backgroundColor: colors.accentTint,

@@ -4,7 +4,6 @@ export const useStyles = createStyles(({colors}) => ({
   fill: {flex: 1},
   shrink: {flexShrink: 1},
   trailing: {marginLeft: 'auto'},
-  centeredText: {textAlign: 'center'},
 
   picker: {
     minHeight: MIN_TARGET_SIZE,
