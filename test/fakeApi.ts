@@ -26,7 +26,7 @@ export interface FakeSocket extends WebSocketLike {
   closeFromServer(code?: number): void;
 }
 
-export function createFakeSocket(url: string): FakeSocket {
+function createFakeSocket(url: string): FakeSocket {
   type Listener = Parameters<WebSocketLike['addEventListener']>[1];
   const listeners = new Map<string, Listener>();
   const socket: FakeSocket = {

@@ -18,7 +18,7 @@ import {
   sendMessage,
 } from '.';
 import {blockAuthor} from '../preferencesSlice';
-import {setScore} from '../rounds';
+import {setScore, shareAsNewRound} from '../rounds';
 import {chatActions} from './slice';
 
 const POST_MESSAGE = 'POST /rounds/:id/chat';
@@ -102,6 +102,17 @@ describe('sending', () => {
     expect(
       phone.fakeApi.requests.map(({path}) => path.split('/').at(-1)),
     ).toEqual(['join', 'chat']);
+  });
+
+  it('moves an unsent message along when the round is shared again', async () => {
+    const phone = await startPhone();
+    phone.dispatch(sendMessage(ROUND_ID, DRAFT));
+
+    const newRoundId = phone.dispatch(shareAsNewRound(ROUND_ID));
+
+    expect(selectChatItems(phone.getState(), newRoundId)).toMatchObject([
+      {text: 'Fore', status: 'pending'},
+    ]);
   });
 
   it('sends a score while a message is stuck', async () => {

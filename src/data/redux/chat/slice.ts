@@ -44,7 +44,7 @@ export const chatSchema = z.object({
 });
 
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
-export type ChatThread = z.infer<typeof chatThreadSchema>;
+type ChatThread = z.infer<typeof chatThreadSchema>;
 type ChatState = z.infer<typeof chatSchema>;
 type ChatAction<Fields = unknown> = PayloadAction<{roundId: string} & Fields>;
 type MessageAction<Fields = unknown> = ChatAction<{messageId: string} & Fields>;

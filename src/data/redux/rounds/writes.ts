@@ -7,6 +7,7 @@ import {buildFinishRequest} from 'data/api/finishRequest';
 import {findScore} from 'data/sync/snapshot';
 import type {EarlyEnd, ManualPress, Score} from 'domain/nassau';
 
+import {chatActions} from '../chat/slice';
 import {selectServerTimeMs} from '../clockSlice';
 import type {AppThunk} from '../store';
 import {loadRound, removeRound} from './archive';
@@ -136,6 +137,9 @@ export function shareAsNewRound(roundId: string): AppThunk<string> {
     scores.forEach(score => dispatch(setScore(newRoundId, score)));
     if (round.settlement) {
       dispatch(finishRound(newRoundId, round.settlement.earlyEnd));
+    }
+    for (const message of getState().chat.threads[roundId]?.outgoing ?? []) {
+      dispatch(chatActions.messageQueued({roundId: newRoundId, message}));
     }
     dispatch(removeRound(roundId));
     return newRoundId;

@@ -1,0 +1,53 @@
+import type {Page} from '@playwright/test';
+
+import {ALEX, SAM} from 'test/factories';
+
+import {hostRound, registerDevice} from '../support/api';
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {openRoundAs} from '../support/openRoundAs';
+import {scoreHole} from '../support/scoreHole';
+import {getButton} from '../support/setUpRound';
+
+/** async-storage uses IndexedDB in a browser. */
+function fillStorage(page: Page) {
+  return page.evaluate(() => {
+    IDBObjectStore.prototype.put = function (this: IDBObjectStore) {
+      this.transaction.commit();
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+}
+
+test('a round with full storage and no signal', async ({openPhone}) => {
+  const {host, round} = await hostRound({holeWinners: 'AB'});
+  const page = await openPhone();
+  await openRoundAs(page, host, round);
+  await page.context().setOffline(true);
+  await fillStorage(page);
+
+  await scoreHole(page, {[ALEX.name]: 4});
+
+  await expect(page.getByText(/Couldn’t save/).last()).toBeVisible();
+  await captureScreen(page, 'sync-storage-full');
+});
+
+test('Home after a score is refused', async ({openPhone}) => {
+  const {host, round} = await hostRound({
+    holeWinners: 'AB',
+    playersMayScore: true,
+  });
+  const player = await registerDevice();
+  await player.joinRound(round, SAM.name, SAM.id);
+  const page = await openPhone();
+  await openRoundAs(page, player, round);
+  await page.route('**/scores', route => route.abort());
+  await scoreHole(page, {[SAM.name]: 4});
+  await getButton(page, 'Back').click();
+
+  await host.updateRound(round, {playersMayScore: false});
+  await page.unroute('**/scores');
+
+  await expect(page.getByText(/needs a look/)).toBeVisible();
+  await captureScreen(page, 'sync-needs-attention');
+});
