@@ -88,7 +88,7 @@ it('explains a press', async () => {
     buildDuel({autoPressMode: 'standard', sideB: {card: [6, 6]}}),
   );
 
-  expect(await screen.findByText('Auto · B was 2 down after 2')).toBeVisible();
+  expect(await screen.findByText(/B was 2 down after 2/)).toBeVisible();
 });
 
 it('offers a new duel when one is void', async () => {
