@@ -1,5 +1,4 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
 
 import {useDataLayer} from 'data/DataContext';
 import {useAppDispatch} from 'data/redux/hooks';
@@ -32,21 +31,24 @@ export function useDuelLookup(code: string | undefined) {
  */
 export function usePastDuels(): boolean {
   const {store, reportError} = useDataLayer();
-  const [isLoaded, setLoaded] = useState(false);
 
-  useEffect(() => {
-    async function loadPastDuel(roundId: string, duelId: string) {
-      await store.dispatch(loadDuel(duelId));
-      const duel = selectDuel(store.getState(), duelId);
-      if (duel && duel.status !== 'finished' && duel.status !== 'void') {
-        store.dispatch(refreshDuel(roundId, duel)).catch(reportError);
-      }
+  async function loadPastDuel(roundId: string, duelId: string) {
+    await store.dispatch(loadDuel(duelId));
+    const duel = selectDuel(store.getState(), duelId);
+    if (duel && duel.status !== 'finished' && duel.status !== 'void') {
+      store.dispatch(refreshDuel(roundId, duel)).catch(reportError);
     }
-    const loads = selectPastRounds(store.getState()).map(
-      ({id, duelId}) => duelId && loadPastDuel(id, duelId),
-    );
-    void Promise.all(loads).then(() => setLoaded(true));
-  }, [store, reportError]);
+  }
 
-  return isLoaded;
+  const {isPending} = useQuery({
+    queryKey: ['pastDuels'],
+    queryFn: () =>
+      Promise.all(
+        selectPastRounds(store.getState()).map(
+          ({id, duelId}) => duelId && loadPastDuel(id, duelId),
+        ),
+      ),
+    gcTime: 0,
+  });
+  return !isPending;
 }

@@ -63,6 +63,13 @@ export function TermsCard({duel}: {duel: Duel}) {
           </Text>
         </View>
       ))}
+      <Text variant="caption" color="textSecondary">
+        {translate(
+          duel.status === 'open'
+            ? `duels.formats.${duel.format}.hint`
+            : 'duels.termsCard.fixed',
+        )}
+      </Text>
       {duel.status === 'open' && duel.autoPressMode === 'degenerate' && (
         <Banner
           icon={TriangleAlert}

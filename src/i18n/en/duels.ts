@@ -3,6 +3,7 @@ export const duels = {
   create: 'Create Duel',
   join: 'Join Duel',
   terms: '%{format} · %{stake} Nassau',
+  deleteWarning: 'Its duel becomes void, unless it has already been settled.',
   needsConnection: 'Duels need a connection to create or join.',
 
   intro: {
@@ -24,7 +25,7 @@ export const duels = {
   formats: {
     bestBall2: {
       name: 'Two-man Best Ball',
-      hint: 'A pair from each group. The lower net counts.',
+      hint: 'Pair against pair. The lower net counts.',
     },
     bestBall4: {
       name: 'Best Ball of Four',
@@ -75,6 +76,7 @@ export const duels = {
     previewTitle: 'See the terms first',
     previewHint: 'You check the stake and everyone’s strokes before you join.',
     title: 'You’re challenged',
+    lineup: 'You field %{names}. Joining is final.',
     changeCode: 'Change code',
     fullMessage:
       'Two groups are already playing this duel. Create one of your own and send them the code.',
@@ -82,8 +84,7 @@ export const duels = {
     joinedMessage: 'Your group is already linked to it.',
     show: 'Show Duel',
     startOnCourse: 'Start a Round There',
-    noRoundMessage:
-      'You need a round of your own to link. We fill in their course.',
+    noRoundMessage: 'Join with a round of your own, on their course.',
     cardDiffers: {
       one: 'Your card differs from theirs on 1 hole. The duel uses their stroke indexes.',
       other:
@@ -105,6 +106,7 @@ export const duels = {
     autoPressNinesValue: '%{mode} · %{trigger} down · nines only',
     allowance: 'Handicap allowance',
     startingHole: 'Starting hole',
+    fixed: 'Terms and handicaps were fixed when the groups linked.',
   },
 
   open: {
@@ -115,7 +117,7 @@ export const duels = {
       'We challenge your group at %{courseName}: %{terms}. Duel code: %{code}',
     cancel: 'Cancel Duel',
     cancelTitle: 'Cancel this duel?',
-    cancelMessage: 'Its code stops working. Your own round carries on.',
+    cancelMessage: 'Its code stops working. Your round carries on.',
     confirmCancel: 'Yes, cancel it',
     keep: 'Keep it',
   },
@@ -128,18 +130,17 @@ export const duels = {
     thru: 'Thru %{count}',
     notStarted: 'Not started',
     finished: 'Finished',
-    cardView: 'Card',
-    teamNets: 'Team nets',
-    players: 'Players',
+    showPlayers: 'Show every player',
+    showTeams: 'Show team nets',
     spokenNet: '%{group}, hole %{hole}, net %{net}',
     spokenPickedUp: '%{group}, hole %{hole}, picked up',
     spokenUnplayed: '%{group}, hole %{hole}, not played',
     spokenUndecided: 'Hole %{hole}: waiting for both groups',
     waitingForThem: 'The duel settles when the other group finishes.',
     waitingForUs: 'The other group has finished. Finish your round to settle.',
-    stale: 'This is the other group’s card as you last saw it.',
+    stale: 'Their scores are as you last saw them.',
     underReview:
-      'Under review until the reopened round is finished again. Last result: %{net} each for your group.',
+      'Under review until the reopened round is finished again. Your last result: %{net}.',
     standing: 'The other group deleted its round. This result stands.',
     voidTitle: 'Duel void',
     voidMessage:

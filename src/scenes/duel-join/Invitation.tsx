@@ -20,7 +20,7 @@ import {
   RoundPicker,
   TermsCard,
 } from 'features/duels';
-import {getShortName} from 'features/match';
+import {getShortName, getSideNames, joinNames} from 'features/match';
 import {StrokesCard} from 'features/setup/fields/StrokesCard';
 import {translate} from 'i18n';
 
@@ -67,6 +67,13 @@ export function Invitation(props: InvitationProps) {
     <>
       <ConnectionNotice lineup={lineup} />
       <FieldError message={viewModel.error} />
+      {duelPlayers && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {translate('duels.invitation.lineup', {
+            names: joinNames(getSideNames(duelPlayers, 'B')),
+          })}
+        </Text>
+      )}
       <Button
         label={translate('duels.join')}
         icon={Swords}

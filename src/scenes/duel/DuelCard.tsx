@@ -1,18 +1,20 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 
+import {Button} from 'components/Button';
 import {ScorecardGrid} from 'components/ScorecardGrid';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {getPlayOrder} from 'domain/nassau';
 import {type DuelView, getTeamCard} from 'features/duels';
 import {getNine, getScorecard, type Match, type Nine} from 'features/match';
 import {translate} from 'i18n';
 
-const ROW_KINDS = ['teamNets', 'players'] as const;
+import {useStyles} from './styles';
 
 /** One nine of the duel: each group's net, or every player's card. */
 export function DuelCard({view, match}: {view: DuelView; match: Match}) {
-  const [rowKind, setRowKind] =
-    useState<(typeof ROW_KINDS)[number]>('teamNets');
+  const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(false);
   const [pickedNine, setPickedNine] = useState<Nine>();
   const {holes, startingHole} = view.duel;
   const playOrder = getPlayOrder(startingHole);
@@ -24,23 +26,24 @@ export function DuelCard({view, match}: {view: DuelView; match: Match}) {
     <>
       <ScorecardGrid
         scorecard={
-          rowKind === 'teamNets'
-            ? getTeamCard(holes, match, view.ownSide, nine)
-            : getScorecard({holes, scores: view.scores}, match, nine)
+          isExpanded
+            ? getScorecard({holes, scores: view.scores}, match, nine)
+            : getTeamCard(holes, match, view.ownSide, nine)
         }
         nine={nine}
         highlightedHole={match.isFinished ? null : (nextHole ?? null)}
         isCompact={false}
         onToggleNine={() => setPickedNine(nine === 'front' ? 'back' : 'front')}
       />
-      <SegmentedControl
-        label={translate('duels.tab.cardView')}
-        options={ROW_KINDS.map(value => ({
-          value,
-          label: translate(`duels.tab.${value}`),
-        }))}
-        value={rowKind}
-        onChange={setRowKind}
+      <Button
+        label={translate(
+          isExpanded ? 'duels.tab.showTeams' : 'duels.tab.showPlayers',
+        )}
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        variant="plain"
+        isCompact
+        onPress={() => setExpanded(!isExpanded)}
+        style={styles.cardToggle}
       />
     </>
   );

@@ -78,7 +78,9 @@ it('shows X for a side that picked up', async () => {
 it("shows the other group's own scores on request", async () => {
   await renderTab(buildDuelRound(), () => buildDuel({sideB: {card: [6]}}));
 
-  await userEvent.press(await screen.findByRole('radio', {name: 'Players'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'Show every player'}),
+  );
 
   expect(screen.getByLabelText('Priya, hole 1, 6')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Scale from 'lucide-react-native/icons/scale';
 
 import {Banner} from 'components/Banner';
+import {Card} from 'components/Card';
 import {NetCard} from 'components/NetCard';
 import {PressTree} from 'components/PressTree';
 import {SegmentStatuses} from 'components/SegmentStatuses';
@@ -58,8 +59,10 @@ export function LiveDuel(props: Props) {
         <>
           <StatusBanner {...props} />
           <GroupProgress view={view} match={match} />
-          <SegmentStatuses bets={match.result.bets} />
           <DuelCard view={view} match={match} />
+          <Card>
+            <SegmentStatuses bets={match.result.bets} isStacked />
+          </Card>
           <NetCard match={match} />
         </>
       }

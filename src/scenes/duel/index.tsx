@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Swords from 'lucide-react-native/icons/swords';
+import {useDeferredValue} from 'react';
 
 import {EmptyState} from 'components/EmptyState';
 import {LoadingState} from 'components/LoadingState';
@@ -16,7 +17,8 @@ import {TabPage} from './TabPage';
 
 export function DuelTab({roundId}: {roundId: string; isActive?: boolean}) {
   const round = useRound(roundId);
-  const view = useDuelView(round);
+  // The tab stays mounted, so its redraw must not delay a score tap.
+  const view = useDeferredValue(useDuelView(round));
   const isOffline = useAppSelector(selectIsOffline);
   if (!round) {
     return null;

@@ -4,6 +4,7 @@ export const useStyles = createStyles(({colors}) => ({
   fill: {flex: 1},
   page: {flexGrow: 1, gap: spacing.md, padding: spacing.md},
   actions: {paddingTop: spacing.md},
+  cardToggle: {marginVertical: -spacing.sm},
 
   group: {gap: 6},
   groupTitle: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
