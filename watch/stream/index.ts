@@ -70,7 +70,9 @@ export const mountStream: MountTab = ({panel, initialRound, setBadge}) => {
   }
 
   function updateController() {
-    controller.update(round.live, isActive);
+    // A page in the background keeps playing only for someone who is listening.
+    const isAudibleOrVisible = !stage.video.muted || !document.hidden;
+    controller.update(round.live, isActive && isAudibleOrVisible);
   }
 
   stage.video.addEventListener('timeupdate', () => {
@@ -81,6 +83,7 @@ export const mountStream: MountTab = ({panel, initialRound, setBadge}) => {
   });
   stage.video.addEventListener('ended', controller.reportStopped);
   stage.video.addEventListener('error', controller.reportStopped);
+  document.addEventListener('visibilitychange', updateController);
   stage.showStatus(playback.status);
   stage.showViewerCount(initialRound.viewerCount);
   setChildren(panel, stage.element, offAirNotice);

@@ -80,6 +80,9 @@ export function createStage() {
   });
   // Browsers start only muted video by themselves.
   video.muted = true;
+  video.addEventListener('resize', () =>
+    video.classList.toggle('portrait', video.videoHeight > video.videoWidth),
+  );
   const badge = createElement('span', 'pill live-pill', strings.badge);
   const viewers = createElement('span', 'pill viewers-pill');
   const notice = createElement('div', {class: 'stage-notice', role: 'status'});

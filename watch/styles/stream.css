@@ -46,6 +46,18 @@ body[data-tab='stream']:has(.stage:not([hidden]))
   }
 }
 
+@media (orientation: portrait) and (max-width: 599px) {
+  .stage video.portrait {
+    object-fit: cover;
+  }
+}
+
+@media (min-width: 900px) {
+  .stage {
+    height: clamp(360px, 100dvh - 240px, 760px);
+  }
+}
+
 .stage-bar {
   display: flex;
   align-items: center;

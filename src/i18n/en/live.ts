@@ -66,6 +66,7 @@ export const live = {
       'A call or another app has the camera. Come back within 2 minutes to carry on.',
     stopped: 'Stream ended',
     stoppedHint: {
+      zero: 'Live for %{duration}.',
       one: 'Live for %{duration}, with 1 viewer at the peak.',
       other: 'Live for %{duration}, with %{count} viewers at the peak.',
     },

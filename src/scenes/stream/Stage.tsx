@@ -2,6 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 import Video from 'react-native-video';
@@ -31,6 +32,7 @@ type Props = {
 export function Stage({viewModel, status, insets}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const [isPortrait, setPortrait] = useState(false);
   const {playback, isMuted, isFullScreen} = viewModel;
   return (
     <View style={styles.stage}>
@@ -41,12 +43,15 @@ export function Stage({viewModel, status, insets}: Props) {
           testID="live-video"
           source={{uri: playback.playlistUrl}}
           muted={isMuted}
-          resizeMode="contain"
+          resizeMode={isPortrait ? 'cover' : 'contain'}
           ignoreSilentSwitch="ignore"
           mixWithOthers={isMuted ? 'mix' : 'inherit'}
           disableFocus={isMuted}
           progressUpdateInterval={PROGRESS_INTERVAL_MS}
           style={StyleSheet.absoluteFill}
+          onLoad={({naturalSize}) =>
+            setPortrait(naturalSize.height > naturalSize.width)
+          }
           onProgress={viewModel.handleProgress}
           onError={viewModel.handleStopped}
           onEnd={viewModel.handleStopped}

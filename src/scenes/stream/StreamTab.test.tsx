@@ -113,6 +113,24 @@ describe('a viewer', () => {
     });
   });
 
+  it.each([
+    [720, 1280, 'cover'],
+    [1280, 720, 'contain'],
+  ])(
+    'sees a %i x %i picture with resize mode %s',
+    async (width, height, expectedMode) => {
+      await renderAsViewer();
+
+      fireEvent(screen.UNSAFE_getByType(Video), 'load', {
+        naturalSize: {width, height},
+      });
+
+      expect(screen.UNSAFE_getByType(Video).props.resizeMode).toBe(
+        expectedMode,
+      );
+    },
+  );
+
   it('turns the sound on', async () => {
     await renderAsViewer();
 
