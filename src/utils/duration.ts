@@ -1,6 +1,12 @@
-/** "0:07", rounded to the nearest second. */
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "0:07" or "1:04:12", rounded to the nearest second. */
 export function formatDuration(seconds: number): string {
   const wholeSeconds = Math.round(seconds);
-  const paddedSeconds = String(wholeSeconds % 60).padStart(2, '0');
-  return `${Math.floor(wholeSeconds / 60)}:${paddedSeconds}`;
+  const hours = Math.floor(wholeSeconds / 3600);
+  const minutes = Math.floor(wholeSeconds / 60) % 60;
+  const prefix = hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes;
+  return `${prefix}:${padToTwoDigits(wholeSeconds % 60)}`;
 }

@@ -22,7 +22,9 @@ async function renderRecorder(camera = createFakeCamera()) {
       prepare: cacheEntitlement,
     },
   );
-  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  await waitFor(() =>
+    expect(screen.queryAllByText('Starting the camera').length).toBe(0),
+  );
   return {
     ...app,
     camera,
@@ -33,16 +35,22 @@ async function renderRecorder(camera = createFakeCamera()) {
 }
 
 async function pressButton(name: string) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', {name}));
+  await act(async () => {});
+}
+
+/** From here on, the test advances the clock. */
+function startRecording() {
+  jest.useFakeTimers();
+  return pressButton('Start recording');
 }
 
 function advanceSeconds(seconds: number) {
-  return act(async () => jest.advanceTimersByTime(seconds * 1000));
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
 async function recordClip(seconds = 10) {
-  await pressButton('Start recording');
+  await startRecording();
   await advanceSeconds(seconds);
   await pressButton('Stop recording');
 }
@@ -68,7 +76,7 @@ describe('permission', () => {
     const {camera} = await renderRecorder(
       createFakeCamera({permission: 'denied'}),
     );
-    await screen.findByText('Camera access needed');
+    expect(screen.getByText('Camera access needed')).toBeOnTheScreen();
 
     await pressButton('Open Settings');
 
@@ -79,7 +87,7 @@ describe('permission', () => {
     const {camera} = await renderRecorder(
       createFakeCamera({permission: 'denied'}),
     );
-    await screen.findByText('Camera access needed');
+    expect(screen.getByText('Camera access needed')).toBeOnTheScreen();
 
     camera.permission = 'granted';
     const {calls} = jest.mocked(AppState.addEventListener).mock;
@@ -93,14 +101,14 @@ describe('permission', () => {
   it('explains a camera that fails to open', async () => {
     await renderRecorder(createFakeCamera({error: new Error('Camera in use')}));
 
-    expect(await screen.findByText('The camera won’t start')).toBeOnTheScreen();
+    expect(screen.getByText('The camera won’t start')).toBeOnTheScreen();
   });
 });
 
 describe('recording', () => {
   it('counts down', async () => {
     await renderRecorder();
-    await pressButton('Start recording');
+    await startRecording();
 
     await advanceSeconds(12);
 
@@ -109,7 +117,7 @@ describe('recording', () => {
 
   it('stops by itself at 30 seconds', async () => {
     await renderRecorder();
-    await pressButton('Start recording');
+    await startRecording();
 
     await advanceSeconds(45);
 
@@ -130,7 +138,7 @@ describe('recording', () => {
 
   it('keeps what was recorded before a phone call', async () => {
     const {camera} = await renderRecorder();
-    await pressButton('Start recording');
+    await startRecording();
     await advanceSeconds(8);
 
     await act(async () => camera.setInterrupted(true));
@@ -140,7 +148,7 @@ describe('recording', () => {
 
   it('treats the back button as a stop', async () => {
     const {navigation} = await renderRecorder();
-    await pressButton('Start recording');
+    await startRecording();
     await advanceSeconds(8);
 
     await act(async () => navigation.goBack());
@@ -159,10 +167,9 @@ describe('recording', () => {
 
   it('reports a recorder that fails to start', async () => {
     const {camera} = await renderRecorder();
-    await screen.findByRole('button', {name: 'Start recording'});
     camera.error = new Error('Disk full');
 
-    await pressButton('Start recording');
+    await startRecording();
 
     expect(screen.getByText(/The recording failed/)).toBeOnTheScreen();
   });
