@@ -9,7 +9,7 @@ export const preferencesSchema = z.object({
   blockedAuthors: z.array(blockedAuthorSchema),
 });
 
-export type BlockedAuthor = z.infer<typeof blockedAuthorSchema>;
+type BlockedAuthor = z.infer<typeof blockedAuthorSchema>;
 type Preferences = z.infer<typeof preferencesSchema>;
 
 const initialState: Preferences = {

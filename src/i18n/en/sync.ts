@@ -1,7 +1,7 @@
 export const sync = {
   offline: 'Offline – syncing later',
   storageFailed:
-    'Couldn’t save on this phone. Free up some storage, and keep the app open until this message clears.',
+    'Couldn’t save on this phone. Free up storage before you close the app.',
   unreadableState:
     'Some saved data couldn’t be opened. It has been set aside on this phone, not erased.',
   dismiss: 'Dismiss',
