@@ -2,8 +2,7 @@ export const camera = {
   starting: 'Starting the camera',
   denied: {
     title: 'Camera access needed',
-    message:
-      'Turn on the camera and the microphone for Two Down in Settings, then come back.',
+    message: 'Turn on the camera and the microphone for Two Down in Settings.',
   },
   unavailable: {
     title: 'The camera won’t start',

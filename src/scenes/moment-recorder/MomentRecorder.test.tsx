@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {selectMomentUploads} from 'data/redux/momentUploadsSlice';
@@ -22,9 +22,7 @@ async function renderRecorder(camera = createFakeCamera()) {
       prepare: cacheEntitlement,
     },
   );
-  await waitFor(() =>
-    expect(screen.queryAllByText('Starting the camera').length).toBe(0),
-  );
+  await advanceSeconds(0);
   return {
     ...app,
     camera,
@@ -35,22 +33,22 @@ async function renderRecorder(camera = createFakeCamera()) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-  await act(async () => {});
-}
-
-/** From here on, the test advances the clock. */
-function startRecording() {
-  jest.useFakeTimers();
-  return pressButton('Start recording');
+  fireEvent.press(screen.getByRole('button', {name}));
+  await advanceSeconds(0);
 }
 
 function advanceSeconds(seconds: number) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
+/** A sheet is presented after a short delay. */
+async function answerSheet(name: string) {
+  await advanceSeconds(1);
+  await pressButton(name);
+}
+
 async function recordClip(seconds = 10) {
-  await startRecording();
+  await pressButton('Start recording');
   await advanceSeconds(seconds);
   await pressButton('Stop recording');
 }
@@ -61,14 +59,14 @@ function adjustHandle(name: string, actionName: 'increment' | 'decrement') {
   });
 }
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 describe('permission', () => {
   it('opens the camera once the prompt is accepted', async () => {
     await renderRecorder(createFakeCamera({permission: 'undetermined'}));
 
     expect(
-      await screen.findByRole('button', {name: 'Start recording'}),
+      screen.getByRole('button', {name: 'Start recording'}),
     ).toBeOnTheScreen();
   });
 
@@ -94,7 +92,7 @@ describe('permission', () => {
     await act(async () => calls.at(-1)?.[1]('active'));
 
     expect(
-      await screen.findByRole('button', {name: 'Start recording'}),
+      screen.getByRole('button', {name: 'Start recording'}),
     ).toBeOnTheScreen();
   });
 
@@ -108,7 +106,7 @@ describe('permission', () => {
 describe('recording', () => {
   it('counts down', async () => {
     await renderRecorder();
-    await startRecording();
+    await pressButton('Start recording');
 
     await advanceSeconds(12);
 
@@ -117,7 +115,7 @@ describe('recording', () => {
 
   it('stops by itself at 30 seconds', async () => {
     await renderRecorder();
-    await startRecording();
+    await pressButton('Start recording');
 
     await advanceSeconds(45);
 
@@ -138,7 +136,7 @@ describe('recording', () => {
 
   it('keeps what was recorded before a phone call', async () => {
     const {camera} = await renderRecorder();
-    await startRecording();
+    await pressButton('Start recording');
     await advanceSeconds(8);
 
     await act(async () => camera.setInterrupted(true));
@@ -148,7 +146,7 @@ describe('recording', () => {
 
   it('treats the back button as a stop', async () => {
     const {navigation} = await renderRecorder();
-    await startRecording();
+    await pressButton('Start recording');
     await advanceSeconds(8);
 
     await act(async () => navigation.goBack());
@@ -169,7 +167,7 @@ describe('recording', () => {
     const {camera} = await renderRecorder();
     camera.error = new Error('Disk full');
 
-    await startRecording();
+    await pressButton('Start recording');
 
     expect(screen.getByText(/The recording failed/)).toBeOnTheScreen();
   });
@@ -205,9 +203,7 @@ describe('posting', () => {
 
     await pressButton('Post Moment');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()?.name).toBe('Home'),
-    );
+    expect(navigation.getCurrentRoute()?.name).toBe('Home');
   });
 
   it('leaves the hole out on request', async () => {
@@ -291,7 +287,7 @@ describe('discarding', () => {
     await recordClip();
 
     await pressButton('Back');
-    await pressButton('Discard');
+    await answerSheet('Discard');
 
     expect(files.deletedTemporaryUris).toContain(CLIP_URI);
     expect(navigation.getCurrentRoute()?.name).toBe('Home');
@@ -302,7 +298,7 @@ describe('discarding', () => {
     await recordClip();
 
     await pressButton('Back');
-    await pressButton('Keep it');
+    await answerSheet('Keep it');
 
     expect(screen.getByText('New Moment')).toBeOnTheScreen();
   });
@@ -312,10 +308,10 @@ describe('discarding', () => {
     await recordClip();
 
     await pressButton('Retake');
-    await pressButton('Discard');
+    await answerSheet('Discard');
 
     expect(
-      await screen.findByRole('button', {name: 'Start recording'}),
+      screen.getByRole('button', {name: 'Start recording'}),
     ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import {createStyles, MIN_TARGET_SIZE, palettes} from 'theme';
+import {createStyles, MIN_TARGET_SIZE, palettes, spacing} from 'theme';
 
 const TRACK_HEIGHT = 52;
 const HANDLE_WIDTH = 16;
@@ -12,7 +12,8 @@ const {gold, background, scrim, onFill} = palettes.dark;
 const FULL_HEIGHT = {position: 'absolute', top: 0, bottom: 0} as const;
 
 export const useStyles = createStyles(({colors}) => ({
-  bar: {height: TRACK_HEIGHT},
+  // The margin keeps the handles out of Android's back-gesture area.
+  bar: {height: TRACK_HEIGHT, marginHorizontal: spacing.md},
   track: {
     flex: 1,
     flexDirection: 'row',
