@@ -13,6 +13,9 @@ def create_celery(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_prefix}:celery:",
             "socket_connect_timeout": 2,
+            "socket_timeout": 5,
+            # A request that queues a task must not wait for Redis to come back.
+            "max_retries": 0,
         },
         broker_connection_max_retries=None,
         task_queues={DEFAULT_QUEUE: {}, LIVE_QUEUE: {}},

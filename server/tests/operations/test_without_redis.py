@@ -1,8 +1,11 @@
 import pytest
+from celery.exceptions import OperationalError
 
 from tests.factories import build_score, put_scores, read_json
 from tests.processes import find_free_port
 from tests.servers import open_socket, receive_event
+from twodown.chat.reports import SEND_REPORTS_TASK
+from twodown.task_queue import create_celery
 
 
 @pytest.fixture
@@ -27,3 +30,8 @@ async def test_failed_lookups_are_still_limited(settings, client):
 
 async def test_process_is_ready(client):
     assert read_json(await client.get("/ready")) == {"isRedisAvailable": False}
+
+
+def test_queueing_a_task_fails_instead_of_waiting(settings):
+    with pytest.raises(OperationalError):
+        create_celery(settings).send_task(SEND_REPORTS_TASK)
