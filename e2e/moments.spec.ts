@@ -151,12 +151,16 @@ test.describe('on the watch page', () => {
     ).toBeVisible();
   });
 
-  test('hides a blocked author’s Moments', async ({openWatchPage}) => {
+  test('hides a blocked author’s Moments until they are unblocked', async ({
+    openWatchPage,
+  }) => {
     const page = await openWatchPage(await publishCaption('Rude'));
 
     await getButton(page, 'Options for Alex’s Moment').click();
     await getButton(page, 'Block Alex').click();
 
     await expect(getPlayButtons(page)).toHaveCount(0);
+    await getButton(page, 'Show 1 blocked person').click();
+    await expect(getPlayButtons(page)).toHaveCount(1);
   });
 });

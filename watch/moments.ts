@@ -18,6 +18,7 @@ import {
 import {MomentFeed} from './momentFeed';
 import {createMomentTile, openMomentPlayer} from './momentViews';
 import type {MountTab} from './tabs';
+import {createUnblockButton} from './unblockButton';
 
 function createPlaceholder(feed: MomentFeed): Child {
   switch (feed.loadStatus) {
@@ -78,6 +79,7 @@ export const mountMoments: MountTab = ({panel, initialRound, setBadge}) => {
         createButton(strings.loadOlder, 'button compact', () =>
           feed.loadOlderPage().catch(error => showToast(getErrorText(error))),
         ),
+      createUnblockButton(feed.getMoments()),
     );
   }
 
