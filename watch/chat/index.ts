@@ -1,17 +1,12 @@
 import {MessageCircle, WifiOff} from 'lucide';
 
 import {getErrorText} from 'data/api/errorText';
-import {formatPlural} from 'features/match/plural';
 import {chat as chatStrings} from 'i18n/en/chat';
 import {common as commonStrings} from 'i18n/en/common';
 import {errors as errorsStrings} from 'i18n/en/errors';
 import {watch as watchStrings} from 'i18n/en/watch';
 
-import {
-  isAuthorBlocked,
-  setAuthorBlocked,
-  subscribeToBlockedAuthors,
-} from '../blockedAuthors';
+import {isAuthorBlocked, subscribeToBlockedAuthors} from '../blockedAuthors';
 import {showToast} from '../dialog';
 import {
   createButton,
@@ -21,6 +16,7 @@ import {
   type Child,
 } from '../dom';
 import type {MountTab} from '../tabs';
+import {createUnblockButton} from '../unblockButton';
 import {createComposer} from './composer';
 import {createMessage, createOutgoingMessage} from './messages';
 import {ChatThread} from './thread';
@@ -55,23 +51,6 @@ function createOlderButton(thread: ChatThread): Child {
       thread
         .loadOlderPage(nextBefore)
         .catch(error => showToast(getErrorText(error))),
-    )
-  );
-}
-
-function createUnblockButton(thread: ChatThread): Child {
-  const authorIds = new Set(
-    thread
-      .getMessages()
-      .map(({authorId}) => authorId)
-      .filter(isAuthorBlocked),
-  );
-  return (
-    authorIds.size > 0 &&
-    createButton(
-      formatPlural(watchStrings.unblock, authorIds.size),
-      'button compact',
-      () => authorIds.forEach(authorId => setAuthorBlocked(authorId, false)),
     )
   );
 }
@@ -111,7 +90,7 @@ export const mountChat: MountTab = ({panel, initialRound, setBadge}) => {
       messages.length + thread.outgoing.length === 0 &&
         createPlaceholder(thread),
       createOlderButton(thread),
-      createUnblockButton(thread),
+      createUnblockButton(thread.getMessages()),
     );
   }
 
