@@ -19,7 +19,6 @@ export const test = base.extend<{host: Phone; guest: Phone}>({
   guest: providePhone,
 });
 
-// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
 async function providePhone({}, provide: (phone: Phone) => Promise<void>) {
   const phone = await createPhone();
   await provide(phone);
