@@ -63,7 +63,6 @@ function buildBundle(platform: Platform, entryFile: string): string {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${process.cwd()}`,
   ]);
   return bundlePath;
 }
@@ -71,7 +70,9 @@ function buildBundle(platform: Platform, entryFile: string): string {
 function listDevelopmentSources(bundlePath: string): string[] {
   const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const sources: string[] = sourceMap.sources;
-  return sources.filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  return sources
+    .map(source => path.relative(process.cwd(), source))
+    .filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
 }
 
 function compileBytecode(platform: Platform, bundlePath: string) {

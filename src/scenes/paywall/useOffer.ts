@@ -41,5 +41,5 @@ export function useOffer() {
     refetchOnReconnect: query => query.state.data?.status === 'unavailable',
   });
   const offer: Offer = data && !isFetching ? data : {status: 'loading'};
-  return {offer, reloadOffer: () => void refetch()};
+  return {offer, reloadOffer: () => refetch()};
 }

@@ -2,10 +2,12 @@ import {recordError} from '@react-native-firebase/crashlytics';
 
 import {startCrashReporter} from './crashReporter';
 
-const mockGlobalHandler = jest.fn();
+const crashlyticsHandler = jest.fn();
+const mockInstallHandler = () =>
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: () => global.ErrorUtils.setGlobalHandler(mockGlobalHandler),
+  getCrashlytics: () => mockInstallHandler(),
   recordError: jest.fn(),
 }));
 
@@ -53,7 +55,7 @@ it('redacts an uncaught error before the Crashlytics handler receives it', () =>
 
   ErrorUtils.getGlobalHandler()(new RangeError('Maya'), true);
 
-  const [error, isFatal] = mockGlobalHandler.mock.lastCall;
+  const [error, isFatal] = crashlyticsHandler.mock.lastCall;
   expect(describeError(error)).not.toContain('Maya');
   expect([error.message, isFatal]).toEqual(['RangeError', true]);
 });
