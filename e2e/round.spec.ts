@@ -167,14 +167,17 @@ test('a manual press reaches a viewer', async ({openPhone}) => {
 });
 
 test('a swipe moves to the next tab', async ({openPhone}) => {
-  const page = await openPhone();
+  const page = await openPhone({hasTouch: true});
   const {host, round} = await hostRound();
   await openRoundAs(page, host, round);
 
-  await page.mouse.move(360, 560);
-  await page.mouse.down();
-  await page.mouse.move(30, 560, {steps: 12});
-  await page.mouse.up();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.synthesizeScrollGesture', {
+    x: 370,
+    y: 560,
+    xDistance: -340,
+    gestureSourceType: 'touch',
+  });
 
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Presses');
 });

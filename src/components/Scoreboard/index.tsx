@@ -14,30 +14,33 @@ const GRADIENTS = {
   B: {from: 'sideB', to: 'sideBDeep'},
 } as const;
 
-const SidePanel = memo(function SidePanelView({
-  side,
-  names,
-  net,
-}: ScoreboardSide & {side: Side}) {
+function SidePanel({side, nameList, net}: ScoreboardSide & {side: Side}) {
   const styles = useStyles();
-  const align = side === 'B' ? 'right' : undefined;
+  const isRight = side === 'B';
   return (
     <View style={styles.side}>
       <Gradient {...GRADIENTS[side]} />
+      <View style={[styles.names, isRight && styles.rightNames]}>
+        {nameList.map((name, index) => (
+          <Text
+            key={index}
+            variant="label"
+            color="onFill"
+            numberOfLines={1}
+            style={styles.name}>
+            {index < nameList.length - 1 ? `${name} ·` : name}
+          </Text>
+        ))}
+      </View>
       <Text
-        variant="label"
+        variant="micro"
         color="onFill"
-        align={align}
-        numberOfLines={2}
-        style={styles.names}>
-        {names}
-      </Text>
-      <Text variant="micro" color="onFill" align={align} numberOfLines={1}>
+        align={isRight ? 'right' : undefined}>
         {net}
       </Text>
     </View>
   );
-});
+}
 
 type Props = {
   match: Match;
@@ -46,7 +49,10 @@ type Props = {
 };
 
 /** The broadcast scoreboard: a side at each end and the 18-hole bet between them. */
-export function Scoreboard({match, isCompact}: Props) {
+export const Scoreboard = memo(function ScoreboardView({
+  match,
+  isCompact,
+}: Props) {
   const styles = useStyles();
   const {sides, status, progress, spokenText} = getScoreboard(match);
   return (
@@ -55,7 +61,7 @@ export function Scoreboard({match, isCompact}: Props) {
       role="img"
       aria-label={spokenText}
       style={[styles.board, isCompact && styles.compactBoard]}>
-      <SidePanel side="A" names={sides.A.names} net={sides.A.net} />
+      <SidePanel side="A" {...sides.A} />
       <View style={styles.center}>
         <Pulse value={status}>
           <Text variant="title" color="onFill" style={styles.status}>
@@ -66,7 +72,7 @@ export function Scoreboard({match, isCompact}: Props) {
           {progress}
         </Text>
       </View>
-      <SidePanel side="B" names={sides.B.names} net={sides.B.net} />
+      <SidePanel side="B" {...sides.B} />
     </View>
   );
-}
+});

@@ -17,7 +17,9 @@ export const useStyles = createStyles(() => ({
     paddingHorizontal: 10,
     paddingVertical: 3,
   },
-  names: {lineHeight: 17},
+  names: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  rightNames: {justifyContent: 'flex-end'},
+  name: {maxWidth: '100%', lineHeight: 17},
   center: {
     minWidth: '27%',
     alignItems: 'center',

@@ -4,10 +4,17 @@ export const useStyles = createStyles(() => ({
   row: {
     alignSelf: 'stretch',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  pair: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  // Under large text, a status wraps below its name.
+  pair: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+  },
   stack: {flex: 1, alignItems: 'center', gap: spacing.xs},
 }));

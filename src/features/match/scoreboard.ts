@@ -11,8 +11,10 @@ import type {Match} from './types';
 const MAX_LISTED_NAMES = 2;
 
 export type ScoreboardSide = {
-  /** "Maya · Theo", or "Maya +3" for a larger side. */
+  /** "Maya · Theo", or "Team Maya" for a larger side. */
   names: string;
+  /** The parts of `names`, for a layout that wraps between them. */
+  nameList: string[];
   /** "A · +$20". */
   net: string;
 };
@@ -40,14 +42,13 @@ function formatProgress({result, isFinished}: Match): string {
 function describeSide(match: Match, side: Side) {
   const names = getSideNames(match.players, side);
   const net = formatNet(getSideNetCents(match, side), match.currency);
+  const nameList =
+    names.length > MAX_LISTED_NAMES
+      ? [interpolate(strings.team, {name: names[0]})]
+      : names;
   return {
-    names:
-      names.length > MAX_LISTED_NAMES
-        ? interpolate(strings.moreNames, {
-            name: names[0],
-            count: names.length - 1,
-          })
-        : names.join(' · '),
+    nameList,
+    names: nameList.join(' · '),
     net: `${side} · ${net}`,
     spokenText: `${joinNames(names)} (${side}, ${net})`,
   };

@@ -4,7 +4,7 @@ export const match = {
   segments: {front: 'Front nine', back: 'Back nine', total: 'Total'},
   shortSegments: {front: 'Front', back: 'Back', total: 'Total'},
   even: 'Even',
-  moreNames: '%{name} +%{count}',
+  team: 'Team %{name}',
 
   holes: {one: 'Hole %{ranges}', other: 'Holes %{ranges}'},
   unscored: '%{holes} unscored',

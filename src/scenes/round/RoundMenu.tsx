@@ -33,7 +33,14 @@ export function RoundMenu({onClose}: {onClose: () => void}) {
   const theme = useTheme();
   const returnHome = useReturnHome();
   const requestFinish = useFinishRound();
-  const {id: roundId, code, role, status, joinRole} = useLoadedRound().round;
+  const {
+    id: roundId,
+    code,
+    role,
+    status,
+    joinRole,
+    duel,
+  } = useLoadedRound().round;
   const [isConfirming, setConfirming] = useState(false);
   const isHost = role === 'host';
   const isActive = status === 'active';
@@ -106,7 +113,12 @@ export function RoundMenu({onClose}: {onClose: () => void}) {
       <ConfirmSheet
         isOpen={isConfirming}
         title={translate(`round.menu.${exit}Title`)}
-        message={translate(`round.menu.${exit}Message`)}
+        message={[
+          translate(`round.menu.${exit}Message`),
+          isHost && duel && translate('duels.deleteWarning'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
         confirmLabel={translate(`round.menu.${exit}`)}
         onConfirm={exitRound}
         onCancel={onClose}

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 
 import {Scoreboard} from 'components/Scoreboard';
 import {Screen} from 'components/Screen';
-import {formatTerms} from 'features/match';
 import {useStableCallback} from 'utils/useStableCallback';
 
 import {FinishProvider} from './finish/FinishProvider';
@@ -29,7 +28,7 @@ export function RoundScreen({target, isViewerMode = false}: Props) {
           <RoundHeader
             roundId={round.id}
             title={round.courseName}
-            subtitle={formatTerms(round)}
+            subtitle={viewModel.terms}
             code={round.code}
           />
         }>

@@ -2,8 +2,9 @@ import {useState} from 'react';
 
 import {showToast} from 'components/Toast';
 import {useRoundSync} from 'data/redux/rounds';
-import {useDuelView} from 'features/duels';
+import {formatDuelTerms, useDuelView} from 'features/duels';
 import {isOnAir} from 'features/live/liveState';
+import {formatTerms} from 'features/match';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
 import type {RootStackParamList} from 'scenes/routes';
@@ -31,10 +32,13 @@ export function useRoundViewModel(target: RoundTarget, isViewerMode: boolean) {
     }
   });
 
-  const duelMatch = useDuelView(round)?.match;
+  const duelView = useDuelView(round);
+  const shownDuel =
+    selectedTab === 'duel' && duelView?.match ? duelView : undefined;
   return {
     round,
-    scoreboardMatch: (selectedTab === 'duel' && duelMatch) || match,
+    scoreboardMatch: shownDuel?.match ?? match,
+    terms: shownDuel ? formatDuelTerms(shownDuel.duel) : formatTerms(round),
     tabKeys,
     selectedTab,
     isLive: isOnAir(round.live),

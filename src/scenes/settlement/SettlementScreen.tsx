@@ -73,7 +73,7 @@ export function SettlementScreen() {
     return (
       <Screen isScrollable={false} header={header}>
         {duelSwitch}
-        <DuelTab roundId={round.id} isActive />
+        <DuelTab roundId={round.id} />
       </Screen>
     );
   }

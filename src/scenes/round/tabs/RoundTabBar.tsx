@@ -3,6 +3,7 @@ import type {SceneRendererProps} from 'react-native-tab-view';
 import {LiveBadge} from 'components/LiveBadge';
 import {selectUnreadCount} from 'data/redux/chat';
 import {useAppSelector} from 'data/redux/hooks';
+import {useNewMomentCount} from 'features/moments';
 import {translate} from 'i18n';
 
 import {CountBadge, TabBar, type TabBarItem} from './TabBar';
@@ -15,7 +16,7 @@ type Props = Pick<SceneRendererProps, 'position' | 'jumpTo'> & {
   isLive: boolean;
 };
 
-/** Reads the unread count itself, so that a chat message redraws only this bar. */
+/** Reads the unread counts itself, so that a chat message redraws only this bar. */
 export function RoundTabBar({
   roundId,
   tabKeys,
@@ -23,11 +24,15 @@ export function RoundTabBar({
   isLive,
   ...pager
 }: Props) {
-  const count = useAppSelector(state => selectUnreadCount(state, roundId));
+  const counts: Partial<Record<TabKey, number>> = {
+    chat: useAppSelector(state => selectUnreadCount(state, roundId)),
+    moments: useNewMomentCount(roundId, selectedTab === 'moments'),
+  };
 
   function getItem(key: TabKey): TabBarItem {
     const title = translate(`round.tabs.${key}`);
-    if (key === 'chat' && count > 0) {
+    const count = counts[key];
+    if (count) {
       const label = translate('round.tabs.unread', {tab: title, count});
       return {key, title, label, badge: <CountBadge count={count} />};
     }

@@ -43,7 +43,7 @@ const TabContent = memo(function TabContentView({
     case 'stream':
       return <StreamTab roundId={roundId} isActive={isActive} />;
     case 'duel':
-      return <DuelTab roundId={roundId} isActive={isActive} />;
+      return <DuelTab roundId={roundId} />;
   }
 });
 
