@@ -15,18 +15,35 @@ import {translate} from 'i18n';
 const AUTO_PRESS_MODES = ['off', 'standard', 'degenerate'] as const;
 const PRESS_TRIGGER = {min: 1, max: 4};
 
+type Terms = {centsPerBet: number; currency: string; startingHole: number};
+
 type Props = {
   value: PressRules;
   onChange: (value: PressRules) => void;
   /** Prices Degenerate's worst case. Omit it while the stake is invalid. */
-  terms?: {centsPerBet: number; currency: string; startingHole: number};
+  terms?: Terms;
 };
 
-function formatWorstCase(rules: PressRules, terms: Required<Props>['terms']) {
+/** The most that Degenerate can cost a player. Other modes render nothing. */
+export function WorstCaseBanner({
+  rules,
+  terms,
+}: {
+  rules: PressRules;
+  terms: Terms;
+}) {
+  if (rules.autoPressMode !== 'degenerate') {
+    return null;
+  }
   const {centsPerBet, currency, startingHole} = terms;
   const count = getWorstCaseStakeCount({...rules, startingHole});
   const amount = formatMoney(count * centsPerBet, currency);
-  return translate('setup.rules.worstCase', {count, amount});
+  return (
+    <Banner
+      icon={TriangleAlert}
+      message={translate('setup.rules.worstCase', {count, amount})}
+    />
+  );
 }
 
 /** The auto-press mode with its trigger and its effect on the total. */
@@ -51,9 +68,7 @@ export function AutoPressFields({value, onChange, terms}: Props) {
           trigger: pressTrigger,
         })}
       </Text>
-      {autoPressMode === 'degenerate' && terms && (
-        <Banner icon={TriangleAlert} message={formatWorstCase(value, terms)} />
-      )}
+      {terms && <WorstCaseBanner rules={value} terms={terms} />}
       {autoPressMode !== 'off' && (
         <>
           <Divider />

@@ -1,9 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {selectRound} from 'data/redux/rounds';
+import {buildFinish} from 'test/buildFinish';
 import {ALEX, buildSnapshot, ROUND_ID, SAM} from 'test/factories';
 import {renderScene} from 'test/renderScene';
-import {buildFinish, pressButton} from 'test/roundScene';
+import {pressButton} from 'test/roundScene';
 import {fillFields, pressControl} from 'test/setupForm';
 
 async function renderEditRound(

@@ -45,7 +45,11 @@ function RoundResult({players, currency}: RoundSummary) {
       <Text variant="strong" color="gold">
         {formatNet(winner.netCents, currency)}
       </Text>
-      <Text variant="caption" color="gold" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="gold"
+        numberOfLines={1}
+        style={styles.winnerNames}>
         {getSideNames(players, winner.team).join(' · ')}
       </Text>
     </View>

@@ -2,9 +2,10 @@ import {screen, within} from '@testing-library/react-native';
 
 import {roundArchived} from 'data/redux/rounds/archiveSlice';
 import {summarizeRound} from 'data/redux/rounds/summary';
+import {buildFinish} from 'test/buildFinish';
 import {buildSnapshot, buildUuid, ROUND_ID} from 'test/factories';
 import {renderScene, type RenderOptions} from 'test/renderScene';
-import {buildFinish, pressButton} from 'test/roundScene';
+import {pressButton} from 'test/roundScene';
 
 function renderHome(
   overrides: Parameters<typeof buildSnapshot>[0],
@@ -49,6 +50,17 @@ it.each([
     });
   },
 );
+
+it('lists a round in play above a newer watched one', async () => {
+  const ownRound = buildSnapshot({createdAt: '2026-06-06T08:00:00.000Z'});
+  const watchedRound = buildSnapshot({id: buildUuid(101), role: 'viewer'});
+
+  await renderScene('Home', undefined, {rounds: [ownRound, watchedRound]});
+
+  expect(screen.getAllByText(/^(In play|Watching)$/)[0]).toHaveTextContent(
+    'In play',
+  );
+});
 
 it('marks a round that is being streamed', async () => {
   await renderHome({

@@ -40,7 +40,8 @@ export const useStyles = createStyles(({colors}) => ({
     borderBottomRightRadius: radius.card,
   },
   pastRoundContent: {paddingVertical: 14},
-  result: {maxWidth: '36%', alignItems: 'flex-end'},
+  result: {alignItems: 'flex-end'},
+  winnerNames: {maxWidth: 116},
 
   noRounds: {
     flexGrow: 1,

@@ -21,6 +21,14 @@ export type HomeItem = {key: string} & (
   | {kind: 'past'; round: RoundSummary; isFirst: boolean; isLast: boolean}
 );
 
+/** The user's own rounds come before the ones they watch. */
+function listActiveIds(rounds: Round[]): string[] {
+  return [
+    ...rounds.filter(round => round.role !== 'viewer'),
+    ...rounds.filter(round => round.role === 'viewer'),
+  ].map(round => round.id);
+}
+
 function addHeading(section: 'active' | 'past', items: HomeItem[]): HomeItem[] {
   const title = translate(`home.${section}`);
   return items.length > 0
@@ -52,7 +60,7 @@ export function useHomeViewModel() {
   const navigation = useNavigation();
   // Ids only: Home stays mounted under a round, and a score must not rebuild the list.
   const activeIds = useAppSelector(
-    state => selectActiveRounds(state).map(round => round.id),
+    state => listActiveIds(selectActiveRounds(state)),
     shallowEqual,
   );
   const pastRounds = useAppSelector(selectPastRounds);

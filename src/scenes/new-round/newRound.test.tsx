@@ -9,6 +9,7 @@ import {
   selectSavedCourses,
   selectSavedPlayers,
 } from 'data/redux/savedSetupSlice';
+import {buildFinish} from 'test/buildFinish';
 import {
   buildRoundSetup,
   buildSnapshot,
@@ -16,7 +17,7 @@ import {
   ROUND_ID,
 } from 'test/factories';
 import {renderScene, type RenderOptions} from 'test/renderScene';
-import {buildFinish, pressButton} from 'test/roundScene';
+import {pressButton} from 'test/roundScene';
 import {
   fillFields,
   fillFourBall,
