@@ -7,12 +7,17 @@ import {
   formatSpokenBetStatus,
   getBetTone,
 } from 'features/match';
+import {memoByValue} from 'utils/memoByValue';
 
 /** "A 2 UP" in the leader's colour: tinted while the bet is live, solid once closed. */
-export function BetStatusPill({bet}: {bet: BetStanding}) {
+export const BetStatusPill = memoByValue(function BetStatusPillView({
+  bet,
+}: {
+  bet: BetStanding;
+}) {
   return (
     <View accessible role="img" aria-label={formatSpokenBetStatus(bet)}>
       <Pill label={formatBetStatus(bet)} tone={getBetTone(bet)} />
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import type {Outcome} from 'domain/nassau';
 import {formatHolesWon, SEGMENT_RANGES} from 'features/match';
+import {memoByValue} from 'utils/memoByValue';
 
 import {useStyles} from './styles';
 
@@ -11,7 +12,9 @@ type Props = {
 };
 
 /** One bar a hole, in the colour of the side that won it. */
-export function HoleStrip({holeResults}: Props) {
+export const HoleStrip = memoByValue(function HoleStripView({
+  holeResults,
+}: Props) {
   const styles = useStyles();
   return (
     <View
@@ -31,4 +34,4 @@ export function HoleStrip({holeResults}: Props) {
       ))}
     </View>
   );
-}
+});

@@ -1,11 +1,17 @@
-import {memo} from 'react';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 
 import {Gradient} from 'components/Gradient';
 import {Pulse} from 'components/Pulse';
 import {Text} from 'components/Text';
 import type {Side} from 'domain/nassau';
-import {getScoreboard, type Match, type ScoreboardSide} from 'features/match';
+import {
+  getScoreboard,
+  type Match,
+  type ScoreboardData,
+  type ScoreboardSide,
+} from 'features/match';
+import {memoByValue} from 'utils/memoByValue';
 
 import {useStyles} from './styles';
 
@@ -14,7 +20,11 @@ const GRADIENTS = {
   B: {from: 'sideB', to: 'sideBDeep'},
 } as const;
 
-function SidePanel({side, nameList, net}: ScoreboardSide & {side: Side}) {
+const SidePanel = memoByValue(function SidePanelView({
+  side,
+  nameList,
+  net,
+}: ScoreboardSide & {side: Side}) {
   const styles = useStyles();
   const isRight = side === 'B';
   return (
@@ -40,21 +50,16 @@ function SidePanel({side, nameList, net}: ScoreboardSide & {side: Side}) {
       </Text>
     </View>
   );
-}
+});
 
-type Props = {
-  match: Match;
-  /** A lower board, for short screens. */
-  isCompact?: boolean;
-};
-
-/** The broadcast scoreboard: a side at each end and the 18-hole bet between them. */
-export const Scoreboard = memo(function ScoreboardView({
-  match,
+const Board = memoByValue(function BoardView({
+  sides,
+  status,
+  progress,
+  spokenText,
   isCompact,
-}: Props) {
+}: ScoreboardData & {isCompact?: boolean}) {
   const styles = useStyles();
-  const {sides, status, progress, spokenText} = getScoreboard(match);
   return (
     <View
       accessible
@@ -76,3 +81,16 @@ export const Scoreboard = memo(function ScoreboardView({
     </View>
   );
 });
+
+type Props = {
+  match: Match;
+  /** A lower board, for short screens. */
+  isCompact?: boolean;
+};
+
+/** The broadcast scoreboard: a side at each end and the 18-hole bet between them. */
+export function Scoreboard({match, isCompact}: Props) {
+  // A tapped score paints first, and the board a frame later.
+  const deferredMatch = useDeferredValue(match);
+  return <Board {...getScoreboard(deferredMatch)} isCompact={isCompact} />;
+}

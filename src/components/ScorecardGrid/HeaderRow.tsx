@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import type {Hole} from 'domain/nassau';
 import type {Nine} from 'features/match';
 import {translate} from 'i18n';
+import {memoByValue} from 'utils/memoByValue';
 
 import {GridCell} from './GridCell';
 import {useStyles} from './styles';
@@ -149,7 +150,7 @@ type Props = EndProps & {
   onHolePress?: (hole: number) => void;
 };
 
-export function HeaderRow({
+export const HeaderRow = memoByValue(function HeaderRowView({
   nine,
   holes,
   par,
@@ -180,4 +181,4 @@ export function HeaderRow({
       />
     </View>
   );
-}
+});

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Text} from 'components/Text';
 import type {MatchCell} from 'features/match';
 import {translate} from 'i18n';
+import {memoByValue} from 'utils/memoByValue';
 
 import {GridCell} from './GridCell';
 import {useStyles} from './styles';
@@ -31,7 +32,10 @@ const MarginCell = memo(function MarginCellView({
 type Props = {cells: readonly MatchCell[]; isCompact: boolean};
 
 /** The nine's base bet after each hole. */
-export function MatchRow({cells, isCompact}: Props) {
+export const MatchRow = memoByValue(function MatchRowView({
+  cells,
+  isCompact,
+}: Props) {
   const styles = useStyles();
   return (
     <View
@@ -50,4 +54,4 @@ export function MatchRow({cells, isCompact}: Props) {
       <View style={styles.totalColumn} />
     </View>
   );
-}
+});

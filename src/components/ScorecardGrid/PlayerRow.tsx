@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Text} from 'components/Text';
 import type {Nine, ScorecardRow} from 'features/match';
 import {translate} from 'i18n';
+import {memoByValue} from 'utils/memoByValue';
 
 import {GridCell} from './GridCell';
 import {ScoreCell} from './ScoreCell';
@@ -15,7 +16,12 @@ type Props = {
   onCellPress?: (playerId: string, hole: number) => void;
 };
 
-export function PlayerRow({row, nine, isCompact, onCellPress}: Props) {
+export const PlayerRow = memoByValue(function PlayerRowView({
+  row,
+  nine,
+  isCompact,
+  onCellPress,
+}: Props) {
   const styles = useStyles();
   const {player, shortName, cells, nineTotal, roundTotal} = row;
   const spokenTotals = [
@@ -57,4 +63,4 @@ export function PlayerRow({row, nine, isCompact, onCellPress}: Props) {
       </GridCell>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 
 import {getAvailablePresses} from 'domain/nassau';
@@ -34,6 +34,8 @@ export function EntryPanel({entry, onFinish}: Props) {
   const [isChoosingPress, setChoosingPress] = useState(false);
   const choosePress = useCallback(() => setChoosingPress(true), []);
 
+  const editDescription = useDeferredValue(entry.editDescription);
+
   const hole = round.holes.find(({number}) => number === entry.shownHole);
   const skipped = findSkippedScores(round.scores, match, entry.shownHole);
   const canPress =
@@ -62,10 +64,10 @@ export function EntryPanel({entry, onFinish}: Props) {
           onPress={() => entry.showHole(skipped.hole)}
         />
       )}
-      {entry.editDescription && (
+      {editDescription && (
         <EditFeedback
-          key={entry.editDescription.headline}
-          description={entry.editDescription}
+          key={editDescription.headline}
+          description={editDescription}
           onUndo={entry.undo}
         />
       )}

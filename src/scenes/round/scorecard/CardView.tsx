@@ -1,30 +1,56 @@
-import {useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {ScorecardGrid} from 'components/ScorecardGrid';
 import {SegmentCard} from 'components/SegmentCard';
 import {SegmentStatuses} from 'components/SegmentStatuses';
-import {getLastScoredHole, getNine, getScorecard} from 'features/match';
+import {
+  getLastScoredHole,
+  getNine,
+  getScorecard,
+  type Match,
+} from 'features/match';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {useStableCallback} from 'utils/useStableCallback';
 
 import {useIsCompact} from '../useIsCompact';
 import {useStyles} from './styles';
 
+const Summaries = memo(function SummariesView({
+  match,
+  hasChart,
+}: {
+  match: Match;
+  hasChart: boolean;
+}) {
+  const styles = useStyles();
+  const {bets} = match.result;
+  const totalBet = bets.find(bet => bet.key === 'total');
+  return (
+    <>
+      <View style={styles.statuses}>
+        <SegmentStatuses bets={bets} />
+      </View>
+      {hasChart && totalBet && <SegmentCard match={match} baseBet={totalBet} />}
+    </>
+  );
+});
+
 type Props = {
   highlightedHole: number | null;
   /** Adds the 18-hole bet's chart, for when the entry panel leaves room. */
-  hasSummary: boolean;
+  hasChart: boolean;
   onHolePress?: (hole: number) => void;
   onCellPress?: (playerId: string, hole: number) => void;
 };
 
 /** The card, on the highlighted hole's nine until the user turns it over. */
-export function CardView({highlightedHole, hasSummary, ...handlers}: Props) {
+export function CardView({highlightedHole, hasChart, ...handlers}: Props) {
   const styles = useStyles();
-  const isCompact = useIsCompact() && !hasSummary;
+  const isCompact = useIsCompact() && !hasChart;
   const {round, match} = useLoadedRound();
-  const {bets} = match.result;
+  // A tapped score paints first, and the summaries below the card a frame later.
+  const deferredMatch = useDeferredValue(match);
   const followedHole =
     highlightedHole ??
     getLastScoredHole(round.scores, round.startingHole) ??
@@ -39,7 +65,6 @@ export function CardView({highlightedHole, hasSummary, ...handlers}: Props) {
   const toggleNine = useStableCallback(() =>
     setTurnedOverOnHole(isTurnedOver ? null : followedHole),
   );
-  const totalBet = bets.find(bet => bet.key === 'total');
 
   return (
     <ScrollView
@@ -53,12 +78,7 @@ export function CardView({highlightedHole, hasSummary, ...handlers}: Props) {
         isCompact={isCompact}
         onToggleNine={toggleNine}
       />
-      <View style={styles.statuses}>
-        <SegmentStatuses bets={bets} />
-      </View>
-      {hasSummary && totalBet && (
-        <SegmentCard match={match} baseBet={totalBet} />
-      )}
+      <Summaries match={deferredMatch} hasChart={hasChart} />
     </ScrollView>
   );
 }

@@ -26,7 +26,7 @@ function EditableScorecard({target}: {target: RoundTarget}) {
     <>
       <CardView
         highlightedHole={entry.shownHole}
-        hasSummary={round.format === 'singles' || entry.shownHole === null}
+        hasChart={round.format === 'singles' || entry.shownHole === null}
         onHolePress={showHole}
         onCellPress={entry.openStepper}
       />
@@ -47,7 +47,7 @@ function ReadOnlyScorecard() {
     <>
       <CardView
         highlightedHole={match.isFinished ? null : currentHole}
-        hasSummary
+        hasChart
       />
       {match.isFinished ? <ResultDock /> : <CardAge />}
     </>
