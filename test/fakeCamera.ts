@@ -9,7 +9,7 @@ import type {
   Recording,
 } from 'services/camera';
 
-export interface FakeCamera extends CameraService {
+interface FakeCamera extends CameraService {
   permission: CameraPermission;
   /** What the user answers when prompted. */
   promptAnswer: 'granted' | 'denied';

@@ -41,7 +41,7 @@ export function createFakeFiles(): FakeFiles {
   return files;
 }
 
-export interface FakeTrimmer extends TrimmerService {
+interface FakeTrimmer extends TrimmerService {
   trimmedRanges: TrimRange[];
 }
 

@@ -8,7 +8,7 @@ import type {
   CameraSettings,
 } from 'services/camera';
 
-export type CameraState =
+type CameraState =
   | {status: 'loading' | 'denied' | 'unavailable'}
   | {status: 'ready'; session: CameraSession; isInterrupted: boolean};
 
@@ -61,7 +61,9 @@ export function useCameraSession(initialSettings: CameraSettings): CameraState {
       () => setState({status: 'unavailable'}),
     );
     // A failure to open is shown above, and a failure to close leaves the user nothing to do.
-    return () => void opening.then(session => session.close()).catch(() => {});
+    return () => {
+      opening.then(session => session.close()).catch(() => {});
+    };
   }, [camera, permission, settings]);
 
   return permission === 'denied' ? {status: 'denied'} : state;

@@ -17,7 +17,7 @@ import {refetchFeed} from './feedQuery';
 export const SCORE_WAIT_LIMIT_MS = 2_000;
 
 /** The latest attempt to send a clip. One clip is sent at a time. */
-export type Transfer = {id: string; fraction: number; hasFailed: boolean};
+type Transfer = {id: string; fraction: number; hasFailed: boolean};
 
 /** Uploads queued clips in order, and follows each until the server publishes or rejects it. */
 export function createUploadQueue(dataLayer: DataLayer, files: FileService) {

@@ -10,7 +10,7 @@ import {getThumbnailName, getVideoName} from './clipFiles';
 
 const THUMBNAIL_WIDTH = 160;
 
-export type MomentDraft = {
+type MomentDraft = {
   roundId: string;
   clip: RecordedClip;
   range: TrimRange;

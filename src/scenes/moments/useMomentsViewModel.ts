@@ -26,7 +26,7 @@ export function useMomentsViewModel(roundId: string) {
     isLoading: query.isLoading,
     hasLoadFailed: query.isLoadingError,
     isLoadingMore: query.isFetchingNextPage,
-    reload: () => void query.refetch(),
+    reload: () => query.refetch(),
     loadMore() {
       if (query.hasNextPage && !query.isFetching) {
         void query.fetchNextPage();
