@@ -107,7 +107,7 @@ export function createStage() {
   const playButton = createButton(
     strings.player.play,
     'button primary',
-    () => void startVideo(),
+    startVideo,
   );
   async function startVideo() {
     try {

@@ -45,7 +45,7 @@ function watchPlaylist(url: string, onChange: () => void): () => void {
   }
 
   // A failed request is repeated at the next interval.
-  const pollSafely = () => void poll().catch(() => {});
+  const pollSafely = () => poll().catch(() => {});
   const timer = setInterval(pollSafely, PLAYLIST_POLL_INTERVAL_MS);
   pollSafely();
   return () => {

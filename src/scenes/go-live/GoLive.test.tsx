@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {cacheEntitlement} from 'test/billingApi';
+import {cacheEntitlement, scriptBillingApi} from 'test/billingApi';
 import {buildChatMessage, buildSnapshot, ROUND_ID} from 'test/factories';
 import {
   buildErrorResponse,
@@ -99,6 +99,7 @@ describe('before the stream', () => {
 
   it('opens the Paywall when the subscription has lapsed', async () => {
     const {fakeApi, getSceneName} = await renderGoLive();
+    scriptBillingApi({fakeApi});
     fakeApi.on(START_ROUTE, () =>
       buildErrorResponse(402, 'subscription_required'),
     );

@@ -40,7 +40,8 @@ export function useGoLiveViewModel(session: CameraSession) {
     setStopRequest(null);
     const error = await broadcast.start();
     if (hasErrorCode(error, 'subscription_required')) {
-      void refreshEntitlement();
+      // The Paywall closes itself while the cached entitlement is still active.
+      await refreshEntitlement();
       navigation.navigate('Paywall');
     }
   }

@@ -34,7 +34,9 @@ async function setUpService() {
   }
 
   const uploader: LiveUploader = {
-    deleteFile: async uri => void deletedUris.push(uri),
+    deleteFile: async uri => {
+      deletedUris.push(uri);
+    },
     async connect() {
       assertReachable();
       server.sessionCount += 1;
