@@ -27,8 +27,9 @@ export const subscription = {
   awaitingApproval: 'Waiting for approval',
   confirmPurchase: 'Confirm purchase',
   restore: 'Restore',
-  trialTerms: 'Then %{price} %{period}. Renews until cancelled.',
-  paidTerms: '%{price} %{period}. Renews until cancelled.',
+  trialTerms:
+    'Then %{price} %{period}, renewed automatically.\nCancel at any time.',
+  paidTerms: '%{price} %{period}, renewed automatically.\nCancel at any time.',
   terms: 'Terms',
   privacy: 'Privacy',
   linkFailed: 'That page couldn’t be opened.',
