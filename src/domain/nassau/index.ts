@@ -1,5 +1,4 @@
 export {getRunningMargins} from './bets';
-export {getOutcome} from './betTree';
 export {compareResults, type ResultChange} from './compareResults';
 export {
   canPlayDuel,

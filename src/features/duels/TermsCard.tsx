@@ -1,11 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
 
-import {Banner} from 'components/Banner';
+import {WorstCaseBanner} from 'components/AutoPressFields';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
 import type {Duel} from 'data/duels';
-import {getCentsPerBet, getWorstCaseStakeCount} from 'domain/nassau';
+import {getCentsPerBet} from 'domain/nassau';
 import {formatMoney} from 'features/match';
 import {translate} from 'i18n';
 
@@ -29,7 +28,6 @@ export function TermsCard({duel}: {duel: Duel}) {
   const styles = useStyles();
   const {currency, stakeCents} = duel;
   const centsPerBet = getCentsPerBet(stakeCents, duel.sideA.players.length);
-  const worstCaseCount = getWorstCaseStakeCount(duel);
   const terms = [
     ['course', duel.courseName],
     ['format', translate(`duels.formats.${duel.format}.name`)],
@@ -70,13 +68,10 @@ export function TermsCard({duel}: {duel: Duel}) {
             : 'duels.termsCard.fixed',
         )}
       </Text>
-      {duel.status === 'open' && duel.autoPressMode === 'degenerate' && (
-        <Banner
-          icon={TriangleAlert}
-          message={translate('setup.rules.worstCase', {
-            count: worstCaseCount,
-            amount: formatMoney(worstCaseCount * centsPerBet, currency),
-          })}
+      {duel.status === 'open' && (
+        <WorstCaseBanner
+          rules={duel}
+          terms={{centsPerBet, currency, startingHole: duel.startingHole}}
         />
       )}
     </Card>

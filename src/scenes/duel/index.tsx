@@ -15,7 +15,7 @@ import {LiveDuel} from './LiveDuel';
 import {OpenDuel} from './OpenDuel';
 import {TabPage} from './TabPage';
 
-export function DuelTab({roundId}: {roundId: string; isActive?: boolean}) {
+export function DuelTab({roundId}: {roundId: string}) {
   const round = useRound(roundId);
   // The tab stays mounted, so its redraw must not delay a score tap.
   const view = useDeferredValue(useDuelView(round));
