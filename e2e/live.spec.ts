@@ -16,8 +16,14 @@ import {
 } from './support/live';
 import {getButton} from './support/setUpRound';
 
-/** `broadcast` is a host who streams Chromium's fake camera through the real server. */
-const test = base.extend<{broadcast: {host: Page; code: string}}>({
+type Fixtures = {
+  /** A host who streams Chromium's fake camera through the real server. */
+  broadcast: {host: Page; code: string};
+  /** A watch page that has begun to play the broadcast. */
+  viewer: Page;
+};
+
+const test = base.extend<Fixtures>({
   broadcast: async ({openPhone}, provide) => {
     const host = await openPhone(CAMERA_PERMISSIONS);
     const code = await setUpStreamingRound(host);
@@ -25,15 +31,17 @@ const test = base.extend<{broadcast: {host: Page; code: string}}>({
     await startStream(host);
     await provide({host, code});
   },
+  viewer: async ({broadcast, openBrowser}, provide) => {
+    const viewer = await openBrowser();
+    await openWatchPageStream(viewer, broadcast.code);
+    await expectPlaybackToAdvance(viewer, 1);
+    await provide(viewer);
+  },
 });
 
 test.describe.configure({timeout: 180_000});
 
-test('the watch page plays the stream', async ({broadcast, openBrowser}) => {
-  const viewer = await openBrowser();
-
-  await openWatchPageStream(viewer, broadcast.code);
-
+test('the watch page plays the stream', async ({viewer}) => {
   await expectPlaybackToAdvance(viewer, 10);
 });
 
@@ -84,13 +92,9 @@ test('the viewer count rises and falls with viewers', async ({
 });
 
 test('a score entered while live reaches the overlay with the picture', async ({
-  broadcast: {host, code},
-  openBrowser,
+  broadcast: {host},
+  viewer,
 }) => {
-  const viewer = await openBrowser();
-  await openWatchPageStream(viewer, code);
-  await expectPlaybackToAdvance(viewer, 1);
-
   await getButton(host, 'Scores').click();
   await host.getByRole('radio', {name: 'Maya 3'}).click();
   await host.getByRole('radio', {name: 'Sam 5'}).click();
@@ -102,13 +106,9 @@ test('a score entered while live reaches the overlay with the picture', async ({
 });
 
 test('playback continues through a mute and a camera flip', async ({
-  broadcast: {host, code},
-  openBrowser,
+  broadcast: {host},
+  viewer,
 }) => {
-  const viewer = await openBrowser();
-  await openWatchPageStream(viewer, code);
-  await expectPlaybackToAdvance(viewer, 1);
-
   await getButton(host, 'Mute microphone').click();
   await getButton(host, 'Flip camera').click();
 
@@ -116,12 +116,9 @@ test('playback continues through a mute and a camera flip', async ({
 });
 
 test('playback resumes after the host loses the connection', async ({
-  broadcast: {host, code},
-  openBrowser,
+  broadcast: {host},
+  viewer,
 }) => {
-  const viewer = await openBrowser();
-  await openWatchPageStream(viewer, code);
-  await expectPlaybackToAdvance(viewer, 1);
   await host.context().setOffline(true);
   await expect(host.getByText('Reconnecting')).toBeVisible(PLAYBACK_TIMEOUT);
   await expect(
@@ -134,13 +131,9 @@ test('playback resumes after the host loses the connection', async ({
 });
 
 test('viewers see the last seconds, then the end, when the host stops', async ({
-  broadcast: {host, code},
-  openBrowser,
+  broadcast: {host},
+  viewer,
 }) => {
-  const viewer = await openBrowser();
-  await openWatchPageStream(viewer, code);
-  await expectPlaybackToAdvance(viewer, 1);
-
   await stopStream(host);
 
   await expectPlaybackToAdvance(viewer, 5);

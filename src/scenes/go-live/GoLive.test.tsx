@@ -53,7 +53,7 @@ async function pressButton(name: string) {
   await advanceSeconds(0);
 }
 
-beforeEach(() => jest.useFakeTimers({advanceTimers: true}));
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('before the stream', () => {
@@ -158,7 +158,7 @@ describe('while live', () => {
   it('says that a call has paused the camera', async () => {
     const {camera} = await renderLive();
 
-    act(() => camera.setInterrupted(true));
+    await act(async () => camera.setInterrupted(true));
 
     expect(screen.getByText('Camera paused')).toBeOnTheScreen();
   });

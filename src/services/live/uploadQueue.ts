@@ -2,9 +2,9 @@ import {delay} from 'utils/delay';
 
 import type {LiveSegment} from '.';
 
-export const MAX_QUEUED_SEGMENTS = 2;
-export const UPLOAD_TIMEOUT_MS = 12_000;
-export const FLUSH_TIMEOUT_MS = 5000;
+const MAX_QUEUED_SEGMENTS = 2;
+const UPLOAD_TIMEOUT_MS = 12_000;
+const FLUSH_TIMEOUT_MS = 5000;
 const RETRY_DELAY_MS = 1000;
 
 interface Options {
