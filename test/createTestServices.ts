@@ -4,11 +4,11 @@ import {createSegmentedLiveService} from 'services/live/segmentedLiveService';
 import {createFakeBilling} from './fakeBilling';
 import {createFakeCamera} from './fakeCamera';
 import {createFakeFiles, createFakeTrimmer} from './fakeFiles';
+import {createMemoryKeychain} from './memoryStorage';
 
 export function createTestServices(
   overrides: Partial<Services> = {},
 ): Services {
-  let storedToken: string | null = null;
   return {
     serverUrl: 'https://twodown.test',
     billing: createFakeBilling(),
@@ -17,15 +17,7 @@ export function createTestServices(
     createLiveService: createSegmentedLiveService,
     device: {getUniqueId: async () => 'test-unique-id'},
     files: createFakeFiles(),
-    keychain: {
-      getToken: async () => storedToken,
-      setToken: async token => {
-        storedToken = token;
-      },
-      clearToken: async () => {
-        storedToken = null;
-      },
-    },
+    keychain: createMemoryKeychain(),
     sharing: {
       shareLink: jest.fn(async () => {}),
       shareImage: jest.fn(async () => {}),
