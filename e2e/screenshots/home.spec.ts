@@ -4,6 +4,11 @@ import {API_URL} from '../support/addresses';
 import {hostRound, type HostedRoundOptions} from '../support/api';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {
+  CAMERA_PERMISSIONS,
+  setUpStreamingRound,
+  startStream,
+} from '../support/live';
 import {openRoundAs} from '../support/openRoundAs';
 import {getButton, getField} from '../support/setUpRound';
 
@@ -68,6 +73,19 @@ test('Home with rounds', async ({openPhone}) => {
   await captureScreen(page, 'home-watching-offline');
 });
 
+test('Home with a round that is being streamed', async ({openPhone}) => {
+  const host = await openPhone(CAMERA_PERMISSIONS);
+  const code = await setUpStreamingRound(host);
+  await getButton(host, 'Go Live').click();
+  await startStream(host);
+  const page = await openPhone();
+  await page.goto(`/r/${code}`);
+  await expect(page.getByRole('tab', {name: 'Scorecard'})).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('LIVE', {exact: true})).toBeVisible();
+  await captureScreen(page, 'home-live');
+});
+
 test('Edit Round', async ({openPhone}) => {
   const page = await openPhone();
   const {host, round} = await hostRound(ROUND_IN_PLAY);
@@ -76,6 +94,9 @@ test('Edit Round', async ({openPhone}) => {
   await getButton(page, 'Round menu').click();
   await page.getByRole('button', {name: 'Edit round'}).click();
   await captureScreen(page, 'edit-round');
+
+  await page.getByText('Starting hole').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'edit-round-locked-start');
 
   await getField(page, 'Player 3 handicap').fill('14');
   await getButton(page, 'Save changes').click();

@@ -25,7 +25,7 @@ export const setup = {
     startingHole: 'Starting hole',
     hole: 'Hole %{number}',
     startingHoleHint: 'The front nine is always holes 1–9.',
-    startingHoleLocked: 'Locked, because a manual press has been made',
+    startingHoleLocked: 'Locked by a manual press',
   },
   card: {
     totalPar: 'Par %{par}',
@@ -75,8 +75,7 @@ export const setup = {
     modes: {off: 'Off', standard: 'Standard', degenerate: 'Degenerate'},
     modeHints: {
       off: 'No press opens by itself.',
-      standard:
-        'At most one new press a hole, at %{trigger} down.',
+      standard: 'At most one new press a hole, at %{trigger} down.',
       degenerate:
         'Every bet that goes %{trigger} down is pressed, so several can open on one hole.',
     },

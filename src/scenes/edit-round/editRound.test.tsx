@@ -70,7 +70,7 @@ it('locks the starting hole once there is a manual press', async () => {
     manualPresses: [{parentKey: 'front', startHole: 2}],
   });
 
-  expect(screen.getByText(/^Locked, because a manual press/)).toBeVisible();
+  expect(screen.getByText('Locked by a manual press')).toBeVisible();
   expect(screen.queryByRole('button', {name: /Starting hole/})).toBeNull();
 });
 

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 
 import {Card} from 'components/Card';
@@ -9,28 +9,24 @@ import {Scoreboard} from 'components/Scoreboard';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectRound, useMatchResult} from 'data/redux/rounds';
+import {selectRound, type Round} from 'data/redux/rounds';
 import {isOnAir} from 'features/live/liveState';
-import {formatTerms, toMatch} from 'features/match';
+import {formatTerms, type Match} from 'features/match';
+import {selectMatch} from 'features/scoring/selectMatch';
 import {translate} from 'i18n';
 import {formatDay} from 'utils/dates';
 
 import {useStyles} from './styles';
 import type {OpenRound} from './useHomeViewModel';
 
-export const ActiveRoundCard = memo(function ActiveRoundCardView({
-  roundId,
+type ContentProps = {round: Round; match: Match; onOpen: OpenRound};
+
+const CardContent = memo(function CardContentView({
+  round,
+  match,
   onOpen,
-}: {
-  roundId: string;
-  onOpen: OpenRound;
-}) {
+}: ContentProps) {
   const styles = useStyles();
-  const round = useAppSelector(state => selectRound(state, roundId));
-  const result = useMatchResult(roundId);
-  if (!round || !result) {
-    return null;
-  }
   const isPlaying = round.role !== 'viewer';
   return (
     <Touchable onPress={() => onOpen(round)} style={styles.activeRound}>
@@ -53,9 +49,24 @@ export const ActiveRoundCard = memo(function ActiveRoundCardView({
             />
           )}
         </View>
-        <Scoreboard match={toMatch(round, result)} />
-        <HoleStrip holeResults={result.holeResults} />
+        <Scoreboard match={match} />
+        <HoleStrip holeResults={match.result.holeResults} />
       </Card>
     </Touchable>
   );
 });
+
+type Props = {roundId: string; onOpen: OpenRound};
+
+/** Home stays mounted under a round, so this card updates after a score tap has painted. */
+export function ActiveRoundCard({roundId, onOpen}: Props) {
+  const round = useDeferredValue(
+    useAppSelector(state => selectRound(state, roundId)),
+  );
+  const match = useDeferredValue(
+    useAppSelector(state => selectMatch(state, roundId)),
+  );
+  return round && match ? (
+    <CardContent round={round} match={match} onOpen={onOpen} />
+  ) : null;
+}
