@@ -1,8 +1,9 @@
 import ipaddress
 import math
 import time
+from collections.abc import Awaitable, Callable
 from functools import cache
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 import limits
 from limits.aio.storage import MemoryStorage, RedisStorage
@@ -12,6 +13,8 @@ from starlette.requests import HTTPConnection
 
 from twodown.errors import RateLimitedError
 from twodown.redis_link import RedisLink
+
+T = TypeVar("T")
 
 parse_rate_limit = cache(limits.parse)
 
@@ -56,26 +59,23 @@ class RateLimiter:
     async def consume(self, name: str, rate_limit: str, key: object) -> None:
         """Count one request for `key`. Raise RateLimitedError if it exceeds `rate_limit`."""
         item = parse_rate_limit(rate_limit)
-        is_allowed = await self._redis.try_call(lambda: self._shared.hit(item, name, str(key)))
-        if is_allowed is None:
-            is_allowed = await self._local.hit(item, name, str(key))
-        if not is_allowed:
+        if not await self._call_limiter(lambda limiter: limiter.hit(item, name, str(key))):
             raise await self._build_error(name, item, str(key))
 
     async def check(self, name: str, rate_limit: str, key: object) -> None:
         """Raise RateLimitedError if `key` has used up `rate_limit`, without counting a request."""
         item = parse_rate_limit(rate_limit)
-        is_allowed = await self._redis.try_call(lambda: self._shared.test(item, name, str(key)))
-        if is_allowed is None:
-            is_allowed = await self._local.test(item, name, str(key))
-        if not is_allowed:
+        if not await self._call_limiter(lambda limiter: limiter.test(item, name, str(key))):
             raise await self._build_error(name, item, str(key))
+
+    async def _call_limiter(self, call: Callable[[FixedWindowRateLimiter], Awaitable[T]]) -> T:
+        result = await self._redis.try_call(lambda: call(self._shared))
+        return await call(self._local) if result is None else result
 
     async def _build_error(
         self, name: str, item: limits.RateLimitItem, key: str
     ) -> RateLimitedError:
-        window = await self._redis.try_call(lambda: self._shared.get_window_stats(item, name, key))
-        window = window or await self._local.get_window_stats(item, name, key)
+        window = await self._call_limiter(lambda limiter: limiter.get_window_stats(item, name, key))
         delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
         return RateLimitedError(
             f"The {name} limit is {item}; retry in {delay_seconds} s",
