@@ -21,7 +21,7 @@ const BetRow = memo(function BetRowView({
   const payout = formatBetPayout(bet, match);
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View accessible style={styles.texts}>
         <BetTitle bet={bet} />
         <Text variant="caption" color="textSecondary">
           {formatBetProgress(bet, match.earlyEnd)}

@@ -16,7 +16,7 @@ export const BetStatusPill = memoByValue(function BetStatusPillView({
   bet: BetStanding;
 }) {
   return (
-    <View accessible role="img" aria-label={formatSpokenBetStatus(bet)}>
+    <View accessible role="group" aria-label={formatSpokenBetStatus(bet)}>
       <Pill label={formatBetStatus(bet)} tone={getBetTone(bet)} />
     </View>
   );

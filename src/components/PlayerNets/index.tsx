@@ -24,7 +24,7 @@ export function PlayerNets({match}: {match: Match}) {
         <View
           key={player.id}
           accessible
-          role="img"
+          role="group"
           aria-label={`${player.name} ${text}`}
           style={[styles.player, isWide && styles.widePlayer]}>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>

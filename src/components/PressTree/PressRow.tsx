@@ -81,7 +81,7 @@ export const PressRow = memo(function PressRowView({
           )}
           <BetStatusPill bet={bet} />
         </View>
-        <View style={styles.details}>
+        <View accessible style={styles.details}>
           <Text variant="caption" color="textSecondary">
             {details.join('\n')}
           </Text>

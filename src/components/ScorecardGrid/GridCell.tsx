@@ -16,6 +16,6 @@ export function GridCell({label, onPress, ...viewProps}: Props) {
   return onPress ? (
     <Touchable aria-label={label} onPress={onPress} {...viewProps} />
   ) : (
-    <View accessible role="img" aria-label={label} {...viewProps} />
+    <View accessible role="group" aria-label={label} {...viewProps} />
   );
 }

@@ -38,7 +38,7 @@ export function WhoPaysWhom({match}: {match: Match}) {
         <View
           key={`${from.id}:${to.id}`}
           accessible
-          role="img"
+          role="group"
           aria-label={sentence}
           style={styles.row}>
           <View style={styles.players}>

@@ -57,7 +57,9 @@ it('shows the result of a finished round', async () => {
 it('says that the round is gone once it is deleted', async () => {
   const {dispatch} = await renderViewer();
 
-  act(() => void dispatch(roundRemoved({roundId: ROUND_ID})));
+  act(() => {
+    dispatch(roundRemoved({roundId: ROUND_ID}));
+  });
 
   expect(screen.getByText('Round not found')).toBeVisible();
 });

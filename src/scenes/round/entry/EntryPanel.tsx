@@ -17,7 +17,6 @@ import {KeyRow} from './KeyRow';
 import type {KeyValue} from './ScoreKey';
 import {SkippedScoresLink} from './SkippedScoresLink';
 import {StepperSheet} from './StepperSheet';
-import {useStyles} from './styles';
 import type {ScoreEntry} from './useScoreEntry';
 
 type Props = {
@@ -28,7 +27,6 @@ type Props = {
 
 /** Messages sit above the keys, so that the keys never move under a thumb. */
 export function EntryPanel({entry, onFinish}: Props) {
-  const styles = useStyles();
   const isCompact = useIsCompact();
   const {round, match} = useLoadedRound();
   const [isChoosingPress, setChoosingPress] = useState(false);
@@ -82,7 +80,7 @@ export function EntryPanel({entry, onFinish}: Props) {
             onPress={canPress ? choosePress : undefined}
             onFinish={entry.isComplete ? onFinish : undefined}
           />
-          <View style={isCompact ? styles.compactKeyRows : styles.keyRows}>
+          <View>
             {sortBySide(match.players).map(player => (
               <KeyRow
                 key={player.id}

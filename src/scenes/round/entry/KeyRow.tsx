@@ -44,7 +44,7 @@ export const KeyRow = memo(function KeyRowView({
       role="radiogroup"
       aria-label={name}
       style={[styles.keyRow, isCompact && styles.compactKeyRow]}>
-      <View style={styles.player}>
+      <View accessible style={styles.player}>
         <Text variant="label" color={`side${team}Text`} numberOfLines={1}>
           {shortName}
         </Text>

@@ -3,11 +3,14 @@ import {createStyles, fonts, MIN_TARGET_SIZE, radius, spacing} from 'theme';
 export const KEY_GAP = 4;
 
 export const useStyles = createStyles(({colors}) => ({
-  keyRows: {gap: KEY_GAP + 1},
-  compactKeyRows: {gap: KEY_GAP},
-  keyRow: {height: MIN_TARGET_SIZE, flexDirection: 'row', gap: KEY_GAP},
-  // The keys' hit slop makes up the 44-point target.
-  compactKeyRow: {height: MIN_TARGET_SIZE - KEY_GAP},
+  // The keys' hit slop covers the padding, which makes up the 44-point target.
+  keyRow: {
+    height: MIN_TARGET_SIZE + KEY_GAP,
+    flexDirection: 'row',
+    gap: KEY_GAP,
+    paddingVertical: KEY_GAP / 2,
+  },
+  compactKeyRow: {height: MIN_TARGET_SIZE},
   player: {width: 70, justifyContent: 'center'},
   strokes: {flexDirection: 'row', alignItems: 'center', gap: 3},
   strokeDot: {
@@ -34,7 +37,8 @@ export const useStyles = createStyles(({colors}) => ({
   holeHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingTop: 6,
+    paddingBottom: 2,
   },
   previousHole: {marginLeft: -spacing.md, marginRight: -spacing.xs},
   holeTitles: {
@@ -67,7 +71,7 @@ export const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: spacing.lg,
   },
   skipped: {marginTop: spacing.sm},
-  complete: {gap: spacing.xs},
+  complete: {gap: spacing.sm},
 
   stepper: {
     flexDirection: 'row',

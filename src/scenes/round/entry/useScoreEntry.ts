@@ -76,6 +76,8 @@ export function useScoreEntry() {
     setLastEdit(description && {score, replacedScore, description});
     if (!result.holeResults[score.hole - 1]) {
       setSelection({hole: score.hole, wasDecided: false});
+    } else if (selection?.hole === score.hole && !selection.wasDecided) {
+      setSelection(null);
     }
     triggerHaptic(getHaptic(description));
     if (description) {
