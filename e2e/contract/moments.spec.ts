@@ -86,7 +86,7 @@ test('makes no duplicate of a repeated upload', async ({
 }) => {
   const moment = await publishMoment(host, round);
 
-  await uploadMoment(host, round.id, createClip(), {id: moment.id});
+  await uploadMoment(host, round.id, await createClip(), {id: moment.id});
 
   expect((await listMoments(host, round.code)).moments).toEqual([moment]);
 });
@@ -131,7 +131,7 @@ test('refuses an upload without a subscription', async ({hostRound}) => {
   const {host, round} = await hostRound();
 
   await expectRefusal(
-    uploadMoment(host, round.id, createClip()),
+    uploadMoment(host, round.id, await createClip()),
     402,
     'subscription_required',
   );
@@ -143,7 +143,7 @@ test('refuses a viewer’s upload', async ({hosted: {round}, createDevice}) => {
   await viewer.joinRound(round, 'Riley');
 
   await expectRefusal(
-    uploadMoment(viewer, round.id, createClip()),
+    uploadMoment(viewer, round.id, await createClip()),
     403,
     'players_only',
   );

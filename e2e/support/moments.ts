@@ -1,6 +1,7 @@
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {readFileSync} from 'node:fs';
+import {readFile} from 'node:fs/promises';
+import {promisify} from 'node:util';
 
 import {expect, test, type Page} from '@playwright/test';
 
@@ -12,19 +13,19 @@ import {getButton, getField} from './setUpRound';
 export const CAMERA_ACCESS = {permissions: ['camera', 'microphone']};
 
 /** Encodes a test pattern with a tone, and returns the MP4's bytes. */
-export function createClip({
+export async function createClip({
   seconds = 1,
   size = '180x320',
   videoArguments = ['-c:v', 'libx264', '-preset', 'ultrafast'],
-} = {}): Buffer<ArrayBuffer> {
+} = {}): Promise<Buffer<ArrayBuffer>> {
   const path = test.info().outputPath(`${randomUUID()}.mp4`);
-  execFileSync('ffmpeg', [
+  await promisify(execFile)('ffmpeg', [
     ...['-loglevel', 'error'],
     ...['-f', 'lavfi', '-i', `testsrc2=size=${size}:rate=30`],
     ...['-f', 'lavfi', '-i', 'sine'],
     ...[...videoArguments, '-pix_fmt', 'yuv420p', '-t', String(seconds), path],
   ]);
-  return readFileSync(path);
+  return readFile(path);
 }
 
 export function uploadMoment(
@@ -69,9 +70,8 @@ export async function publishMoment(
   device: ApiDevice,
   round: {id: string; code: string},
   fields: Parameters<typeof uploadMoment>[3] = {},
-  clip = createClip(),
 ) {
-  const {id} = await uploadMoment(device, round.id, clip, fields);
+  const {id} = await uploadMoment(device, round.id, await createClip(), fields);
   const findMoment = async () =>
     (await listMoments(device, round.code)).moments.find(
       moment => moment.id === id,
