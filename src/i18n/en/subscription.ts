@@ -27,9 +27,8 @@ export const subscription = {
   awaitingApproval: 'Waiting for approval',
   confirmPurchase: 'Confirm purchase',
   restore: 'Restore',
-  trialTerms:
-    'Then %{price} %{period}, renewed automatically.\nCancel at any time.',
-  paidTerms: '%{price} %{period}, renewed automatically.\nCancel at any time.',
+  trialTerms: 'Then %{price} %{period}, auto-renewing.\nCancel at any time.',
+  paidTerms: '%{price} %{period}, auto-renewing.\nCancel at any time.',
   terms: 'Terms',
   privacy: 'Privacy',
   linkFailed: 'That page couldn’t be opened.',

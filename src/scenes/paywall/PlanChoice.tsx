@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Gift from 'lucide-react-native/icons/gift';
 import {View} from 'react-native';
 
 import {Icon} from 'components/Icon';
@@ -33,32 +32,20 @@ type Props = {
 export function PlanChoice({plans, selectedPlan, isDisabled, onSelect}: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.offer}>
-      {selectedPlan.trialDays ? (
-        <View style={styles.trialBanner}>
-          <Icon icon={Gift} color="gold" size={18} />
-          <Text variant="label" color="gold">
-            {translate('subscription.trialBanner', {
-              count: selectedPlan.trialDays,
-            })}
-          </Text>
-        </View>
-      ) : null}
-      <View
-        role="radiogroup"
-        aria-label={translate('subscription.planChoice')}
-        style={styles.plans}>
-        {plans.map(plan => (
-          <PlanCard
-            key={plan.id}
-            plan={plan}
-            savingPercent={getSavingPercent(plan, plans)}
-            isSelected={plan.id === selectedPlan.id}
-            isDisabled={isDisabled}
-            onPress={() => onSelect(plan.id)}
-          />
-        ))}
-      </View>
+    <View
+      role="radiogroup"
+      aria-label={translate('subscription.planChoice')}
+      style={styles.plans}>
+      {plans.map(plan => (
+        <PlanCard
+          key={plan.id}
+          plan={plan}
+          savingPercent={getSavingPercent(plan, plans)}
+          isSelected={plan.id === selectedPlan.id}
+          isDisabled={isDisabled}
+          onPress={() => onSelect(plan.id)}
+        />
+      ))}
     </View>
   );
 }

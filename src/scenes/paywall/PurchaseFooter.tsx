@@ -13,6 +13,7 @@ import type {Plan} from 'services/billing';
 import {OfferUnavailable} from './OfferUnavailable';
 import {PlanChoice, PlanChoicePlaceholder} from './PlanChoice';
 import {useStyles} from './styles';
+import {TrialBanner} from './TrialBanner';
 import type {PaywallViewModel} from './usePaywallViewModel';
 import type {Outcome} from './usePurchase';
 
@@ -55,6 +56,16 @@ export function PurchaseFooter({viewModel}: {viewModel: PaywallViewModel}) {
   const isOfferLoading = offer.status === 'loading';
   return (
     <View style={styles.footer}>
+      {outcome && !runningAction ? (
+        <Banner
+          {...NOTICE_STYLES[outcome.kind]}
+          message={translate(`subscription.notices.${outcome.kind}`, {
+            store: storeName,
+          })}
+        />
+      ) : (
+        <TrialBanner trialDays={selectedPlan?.trialDays} />
+      )}
       {isOfferLoading && <PlanChoicePlaceholder />}
       {offer.status === 'unavailable' && (
         <OfferUnavailable reason={offer.reason} storeName={storeName} />
@@ -65,14 +76,6 @@ export function PurchaseFooter({viewModel}: {viewModel: PaywallViewModel}) {
           selectedPlan={selectedPlan}
           isDisabled={runningAction !== null}
           onSelect={viewModel.selectPlan}
-        />
-      )}
-      {outcome && !runningAction && (
-        <Banner
-          {...NOTICE_STYLES[outcome.kind]}
-          message={translate(`subscription.notices.${outcome.kind}`, {
-            store: storeName,
-          })}
         />
       )}
       {selectedPlan ? (

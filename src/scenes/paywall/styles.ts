@@ -21,7 +21,6 @@ export const useStyles = createStyles(({colors}) => ({
   tracer: {flexGrow: 1},
 
   footer: {gap: spacing.md},
-  offer: {gap: spacing.sm},
   trialBanner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,7 +53,7 @@ export const useStyles = createStyles(({colors}) => ({
     justifyContent: 'space-between',
   },
   saving: {
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     backgroundColor: colors.accent,
     borderRadius: radius.pill,
