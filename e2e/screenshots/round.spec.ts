@@ -95,6 +95,11 @@ test('the finish', async ({openPhone}) => {
   await captureScreen(page, 'round-complete');
   await getButton(page, 'Finish Round').click();
   await captureScreen(page, 'settlement');
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share result').click();
+  await (
+    await download
+  ).saveAs(`screenshots/${test.info().project.name}/settlement-image.png`);
   await captureSheet(page, 'Reopen Hole', 'settlement-reopen');
   await closeSheet(page);
   await page.getByLabel(/^Total, Base bet/).scrollIntoViewIfNeeded();

@@ -25,6 +25,7 @@ export const useStyles = createStyles(() => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
   },
   status: {fontSize: 21, lineHeight: 26},
   progress: {

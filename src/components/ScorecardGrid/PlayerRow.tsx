@@ -5,6 +5,7 @@ import type {Nine, ScorecardRow} from 'features/match';
 import {translate} from 'i18n';
 import {memoByValue} from 'utils/memoByValue';
 
+import type {Density} from '.';
 import {GridCell} from './GridCell';
 import {ScoreCell} from './ScoreCell';
 import {useStyles} from './styles';
@@ -12,14 +13,14 @@ import {useStyles} from './styles';
 type Props = {
   row: ScorecardRow;
   nine: Nine;
-  isCompact: boolean;
+  density: Density;
   onCellPress?: (playerId: string, hole: number) => void;
 };
 
 export const PlayerRow = memoByValue(function PlayerRowView({
   row,
   nine,
-  isCompact,
+  density,
   onCellPress,
 }: Props) {
   const styles = useStyles();
@@ -30,7 +31,8 @@ export const PlayerRow = memoByValue(function PlayerRowView({
     roundTotal && `${translate('match.segments.total')} ${roundTotal}`,
   ];
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
+    <View
+      style={[styles.row, density !== 'regular' && styles[`${density}Row`]]}>
       <View aria-hidden style={[styles.labelColumn, styles.label]}>
         <Text
           variant="micro"

@@ -7,12 +7,13 @@ import {MatchRow} from './MatchRow';
 import {PlayerRow} from './PlayerRow';
 import {useStyles} from './styles';
 
+export type Density = 'compact' | 'regular' | 'spacious';
+
 type Props = {
   scorecard: Scorecard;
   nine: Nine;
   highlightedHole: number | null;
-  /** Lower rows, for short screens. */
-  isCompact: boolean;
+  density?: Density;
   onToggleNine: () => void;
   /** Without the two handlers below, the card is read-only. */
   onHolePress?: (hole: number) => void;
@@ -24,7 +25,7 @@ export function ScorecardGrid({
   scorecard,
   nine,
   highlightedHole,
-  isCompact,
+  density = 'regular',
   onToggleNine,
   onHolePress,
   onCellPress,
@@ -34,6 +35,7 @@ export function ScorecardGrid({
   const highlightIndex = holes.findIndex(
     hole => hole.number === highlightedHole,
   );
+  const isCompact = density === 'compact';
   const columnPct = 100 / holes.length;
   return (
     <View style={styles.grid}>
@@ -62,7 +64,7 @@ export function ScorecardGrid({
           key={row.player.id}
           row={row}
           nine={nine}
-          isCompact={isCompact}
+          density={density}
           onCellPress={onCellPress}
         />
       ))}

@@ -45,6 +45,7 @@ export const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
   },
   compactRow: {minHeight: 34},
+  spaciousRow: {minHeight: 51},
   matchRow: {minHeight: 29},
   compactMatchRow: {minHeight: 22},
   label: {justifyContent: 'center', paddingLeft: spacing.sm},

@@ -37,7 +37,11 @@ export function SettlementCard({match, caption}: Props) {
         <Animated.View entering={ZoomIn.duration(320)}>
           <Icon icon={winner ? Trophy : Handshake} size={32} color="gold" />
         </Animated.View>
-        <Text role="heading" variant="title" align="center">
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          style={styles.headline}>
           {headline}
         </Text>
         <Animated.View entering={FadeInDown.duration(360).delay(120)}>

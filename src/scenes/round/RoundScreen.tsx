@@ -9,14 +9,14 @@ import {RoundHeader} from './RoundHeader';
 import {RoundBanners} from './status/RoundBanners';
 import {useStyles} from './styles';
 import {RoundTabs} from './tabs/RoundTabs';
-import {useIsCompact} from './useIsCompact';
+import {useDensity} from './useDensity';
 import {type RoundTarget, useRoundViewModel} from './useRoundViewModel';
 
 type Props = {target: RoundTarget; isViewerMode?: boolean};
 
 export function RoundScreen({target, isViewerMode = false}: Props) {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isCompact = useDensity() === 'compact';
   const viewModel = useRoundViewModel(target, isViewerMode);
   const {round, scoreboardMatch} = viewModel;
   const selectTab = useStableCallback(viewModel.selectTab);

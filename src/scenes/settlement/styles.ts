@@ -5,5 +5,5 @@ export const useStyles = createStyles(() => ({
   duelSwitch: {paddingHorizontal: spacing.md, paddingTop: spacing.xs},
   listTitle: {marginTop: spacing.xs, marginLeft: spacing.xs},
   actions: {flexDirection: 'row', gap: spacing.sm},
-  action: {flex: 1},
+  action: {flexGrow: 1, flexShrink: 1},
 }));

@@ -9,7 +9,7 @@ import {findSkippedScores} from 'features/scoring/skippedScores';
 import {useStableCallback} from 'utils/useStableCallback';
 
 import {PressChooser} from '../presses/PressChooser';
-import {useIsCompact} from '../useIsCompact';
+import {useDensity} from '../useDensity';
 import {CompletePanel} from './CompletePanel';
 import {EditFeedback} from './EditFeedback';
 import {HoleHeader} from './HoleHeader';
@@ -27,7 +27,7 @@ type Props = {
 
 /** Messages sit above the keys, so that the keys never move under a thumb. */
 export function EntryPanel({entry, onFinish}: Props) {
-  const isCompact = useIsCompact();
+  const density = useDensity();
   const {round, match} = useLoadedRound();
   const [isChoosingPress, setChoosingPress] = useState(false);
   const choosePress = useCallback(() => setChoosingPress(true), []);
@@ -36,8 +36,7 @@ export function EntryPanel({entry, onFinish}: Props) {
 
   const hole = round.holes.find(({number}) => number === entry.shownHole);
   const skipped = findSkippedScores(round.scores, match, entry.shownHole);
-  const canPress =
-    round.role === 'host' && getAvailablePresses(round, match.result).size > 0;
+  const isHost = round.role === 'host';
 
   const handleKeyPress = useStableCallback(
     (playerId: string, key: KeyValue) => {
@@ -77,7 +76,10 @@ export function EntryPanel({entry, onFinish}: Props) {
             hasNext={entry.hasNextHole}
             onPrevious={entry.showPreviousHole}
             onNext={entry.showNextHole}
-            onPress={canPress ? choosePress : undefined}
+            canPress={
+              isHost && getAvailablePresses(round, match.result).size > 0
+            }
+            onPress={isHost && !entry.isComplete ? choosePress : undefined}
             onFinish={entry.isComplete ? onFinish : undefined}
           />
           <View>
@@ -95,7 +97,7 @@ export function EntryPanel({entry, onFinish}: Props) {
                   match.result.strokesByPlayer[player.id]?.[hole.number - 1] ??
                   0
                 }
-                isCompact={isCompact}
+                density={density}
                 onKeyPress={handleKeyPress}
               />
             ))}

@@ -21,6 +21,7 @@ type Props = {
   hole: Hole;
   hasPrevious: boolean;
   hasNext: boolean;
+  canPress: boolean;
   onPrevious: () => void;
   onNext: () => void;
   /** Each of these two is shown only when given. */
@@ -32,6 +33,7 @@ export const HoleHeader = memo(function HoleHeaderView({
   hole: {number, par, strokeIndex},
   hasPrevious,
   hasNext,
+  canPress,
   onPrevious,
   onNext,
   onPress,
@@ -61,27 +63,26 @@ export const HoleHeader = memo(function HoleHeaderView({
         isDisabled={!hasNext}
         onPress={onNext}
       />
-      <View style={styles.holeAction}>
-        {onPress && (
-          <MemoButton
-            label={translate('round.entry.press')}
-            icon={Zap}
-            variant="gold"
-            isCompact
-            onPress={onPress}
-            style={styles.holeButton}
-          />
-        )}
-        {onFinish && (
-          <MemoButton
-            label={translate('round.entry.finish')}
-            icon={Flag}
-            isCompact
-            onPress={onFinish}
-            style={styles.holeButton}
-          />
-        )}
-      </View>
+      {onPress && (
+        <MemoButton
+          label={translate('round.entry.press')}
+          icon={Zap}
+          variant="gold"
+          isCompact
+          isDisabled={!canPress}
+          onPress={onPress}
+          style={styles.holeButton}
+        />
+      )}
+      {onFinish && (
+        <MemoButton
+          label={translate('round.entry.finish')}
+          icon={Flag}
+          isCompact
+          onPress={onFinish}
+          style={styles.holeButton}
+        />
+      )}
     </View>
   );
 });

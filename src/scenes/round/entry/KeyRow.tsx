@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import type {Density} from 'components/ScorecardGrid';
 import {Text} from 'components/Text';
 import {formatStrokeCount, type MatchPlayer} from 'features/match';
 import type {CellValue} from 'features/scoring/cells';
@@ -19,7 +20,7 @@ type Props = CellValue & {
   shortName: string;
   par: number;
   strokeCount: number;
-  isCompact: boolean;
+  density: Density;
   onKeyPress: (playerId: string, value: KeyValue) => void;
 };
 
@@ -31,7 +32,7 @@ export const KeyRow = memo(function KeyRowView({
   strokeCount,
   gross,
   isPickedUp,
-  isCompact,
+  density,
   onKeyPress,
 }: Props) {
   const styles = useStyles();
@@ -43,7 +44,7 @@ export const KeyRow = memo(function KeyRowView({
     <View
       role="radiogroup"
       aria-label={name}
-      style={[styles.keyRow, isCompact && styles.compactKeyRow]}>
+      style={[styles.keyRow, styles[`${density}KeyRow`]]}>
       <View accessible style={styles.player}>
         <Text variant="label" color={`side${team}Text`} numberOfLines={1}>
           {shortName}

@@ -5,12 +5,13 @@ export const KEY_GAP = 4;
 export const useStyles = createStyles(({colors}) => ({
   // The keys' hit slop covers the padding, which makes up the 44-point target.
   keyRow: {
-    height: MIN_TARGET_SIZE + KEY_GAP,
     flexDirection: 'row',
     gap: KEY_GAP,
     paddingVertical: KEY_GAP / 2,
   },
   compactKeyRow: {height: MIN_TARGET_SIZE},
+  regularKeyRow: {height: MIN_TARGET_SIZE + KEY_GAP},
+  spaciousKeyRow: {height: 56},
   player: {width: 70, justifyContent: 'center'},
   strokes: {flexDirection: 'row', alignItems: 'center', gap: 3},
   strokeDot: {
@@ -50,8 +51,6 @@ export const useStyles = createStyles(({colors}) => ({
     marginRight: -spacing.sm,
   },
   holeDetail: {fontSize: 12},
-  // A fixed slot keeps the next-hole arrow in place from hole to hole.
-  holeAction: {minWidth: 86},
   holeButton: {paddingHorizontal: spacing.md},
 
   feedback: {

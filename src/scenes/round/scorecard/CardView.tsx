@@ -13,7 +13,7 @@ import {
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {useStableCallback} from 'utils/useStableCallback';
 
-import {useIsCompact} from '../useIsCompact';
+import {useDensity} from '../useDensity';
 import {useStyles} from './styles';
 
 const Summaries = memo(function SummariesView({
@@ -47,7 +47,8 @@ type Props = {
 /** The card, on the highlighted hole's nine until the user turns it over. */
 export function CardView({highlightedHole, hasChart, ...handlers}: Props) {
   const styles = useStyles();
-  const isCompact = useIsCompact() && !hasChart;
+  const screenDensity = useDensity();
+  const density = hasChart ? 'regular' : screenDensity;
   const {round, match} = useLoadedRound();
   // A tapped score paints first, and the summaries below the card a frame later.
   const deferredMatch = useDeferredValue(match);
@@ -69,13 +70,16 @@ export function CardView({highlightedHole, hasChart, ...handlers}: Props) {
   return (
     <ScrollView
       tabIndex={0}
-      contentContainerStyle={[styles.card, isCompact && styles.compactCard]}>
+      contentContainerStyle={[
+        styles.card,
+        density === 'compact' && styles.compactCard,
+      ]}>
       <ScorecardGrid
         {...handlers}
         scorecard={getScorecard(round, match, nine)}
         nine={nine}
         highlightedHole={highlightedHole}
-        isCompact={isCompact}
+        density={density}
         onToggleNine={toggleNine}
       />
       <Summaries match={deferredMatch} hasChart={hasChart} />
