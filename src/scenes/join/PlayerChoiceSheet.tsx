@@ -76,17 +76,19 @@ export function PlayerChoiceSheet({
           />
         </>
       }>
-<RadioGroup label={title}>
-{matchingPlayer && renderPlayer(matchingPlayer)}
-<RadioOption
+      <RadioGroup label={title}>
+        {matchingPlayer && renderPlayer(matchingPlayer)}
+        <RadioOption
           title={translate('join.choice.watch')}
           subtitle={translate('join.choice.watchHint')}
           leading={<IconTile icon={Eye} size={36} />}
           isSelected={selectedPlayer === undefined}
           onPress={() => setSelectedPlayer(undefined)}
         />
-{round.players.filter(player => player !== matchingPlayer).map(renderPlayer)}
-</RadioGroup>
+        {round.players
+          .filter(player => player !== matchingPlayer)
+          .map(renderPlayer)}
+      </RadioGroup>
     </Sheet>
   );
 }

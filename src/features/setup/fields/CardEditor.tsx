@@ -120,7 +120,12 @@ export function CardEditor({card, problems, requestedFocus, onChange}: Props) {
             />
             {holeNumbers.map(holeNumber => (
               <View key={holeNumber} style={styles.holeRow}>
-                <Text aria-hidden align="right" color="textSecondary" variant="label" style={styles.holeNumber}>
+                <Text
+                  aria-hidden
+                  align="right"
+                  color="textSecondary"
+                  variant="label"
+                  style={styles.holeNumber}>
                   {holeNumber}
                 </Text>
                 {CARD_ROWS.map(row => renderCell({row, holeNumber}))}
