@@ -50,6 +50,25 @@ async function blockApi(context: BrowserContext) {
   return () => context.unrouteAll();
 }
 
+/** Drags a finger across the middle of the screen, one step a frame. */
+async function swipeLeft(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove', x: number) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{x, y: 560}],
+    });
+  await touch('touchStart', 370);
+  for (let x = 350; x > 0; x -= 20) {
+    await touch('touchMove', x);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
 test('a handicapped 4-Ball is played to its settlement at 4 taps a hole', async ({
   openPhone,
 }) => {
@@ -171,13 +190,7 @@ test('a swipe moves to the next tab', async ({openPhone}) => {
   const {host, round} = await hostRound();
   await openRoundAs(page, host, round);
 
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.synthesizeScrollGesture', {
-    x: 370,
-    y: 560,
-    xDistance: -340,
-    gestureSourceType: 'touch',
-  });
+  await swipeLeft(page);
 
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Presses');
 });
