@@ -6,7 +6,7 @@ import {buildRoundSetup} from 'test/factories';
 
 import type {ApiDevice} from '../support/api';
 import {subscribeDevice} from '../support/billing';
-import {createClip} from '../support/createClip';
+import {createClip} from '../support/moments';
 import {test as base, expect, expectEvent, expectRefusal} from './fixtures';
 
 type Stream = {host: ApiDevice; round: RoundSnapshot; sessionId: string};
@@ -32,9 +32,12 @@ function stopSession({host, round, sessionId}: Stream) {
   );
 }
 
-function uploadSegment({host, round, sessionId}: Stream, sequence: number) {
+async function uploadSegment(
+  {host, round, sessionId}: Stream,
+  sequence: number,
+) {
   const form = new FormData();
-  form.append('file', createClip(), 'video.mp4');
+  form.append('file', new Blob([await createClip()]), 'video.mp4');
   return unwrapResponse(
     host.client.PUT('/rounds/{roundId}/live/{sessionId}/segments/{sequence}', {
       params: {

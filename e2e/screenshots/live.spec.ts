@@ -104,10 +104,11 @@ test('Stream tab and watch page', async ({openPhone, openBrowser, theme}) => {
   const viewer = await openPhone();
   await joinRound(viewer, code, {displayName: 'Priya'});
   await openStreamTab(viewer);
-  const watchPage = await openBrowser({
-    colorScheme: theme === 'dark' ? 'dark' : 'light',
-  });
+  const watchPage = await openBrowser();
   await openWatchPageStream(watchPage, code);
+  if (theme === 'sunlight') {
+    await getButton(watchPage, 'Use the Sunlight theme').click();
+  }
 
   async function captureBoth(title: string, name: string) {
     await captureWhenShown(viewer, title, name);

@@ -45,7 +45,7 @@ export const live = {
     },
     ended: {
       title: 'Your stream has ended',
-      message: 'Go live again whenever the match heats up.',
+      message: 'You can go live again at any time.',
     },
   },
   broadcast: {
