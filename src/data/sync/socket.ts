@@ -11,7 +11,7 @@ export type SocketStatus = 'connecting' | 'open' | 'reconnecting' | 'notFound';
 export interface WebSocketLike {
   addEventListener(
     type: 'message' | 'close' | 'error',
-    listener: (event: {type: string; data?: unknown; code?: number}) => void,
+    listener: (event: {type?: string; data?: unknown; code?: number}) => void,
   ): void;
   close(): void;
 }
