@@ -2,13 +2,12 @@ import type HlsPlayer from 'hls.js';
 
 const HLS_MIME_TYPE = 'application/vnd.apple.mpegurl';
 
-// hls.js plays slightly faster after a stall, and seeks when it is far behind.
+// hls.js plays slightly faster when it is behind, and buffers one more second after each stall.
 const HLS_CONFIG = {
   // The content security policy allows no blob: worker.
   enableWorker: false,
-  liveSyncDuration: 8,
+  liveSyncDuration: 7,
   liveMaxLatencyDuration: 20,
-  liveSyncOnStallIncrease: 0,
   maxLiveSyncPlaybackRate: 1.05,
   backBufferLength: 30,
 };
