@@ -1,6 +1,7 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
 
 import {buildFinish} from 'test/buildFinish';
+import {buildRoundScore, buildSnapshot, SAM} from 'test/factories';
 import {pressButton, renderRound} from 'test/roundScene';
 
 // A wins the front nine and the total; B wins the back nine.
@@ -67,6 +68,21 @@ it('returns to scoring on the reopened hole', async () => {
   await pressButton('Reopen hole 17');
 
   expect(await screen.findByRole('heading', {name: 'Hole 17'})).toBeVisible();
+});
+
+it('tells the host of a score that arrived after the finish', async () => {
+  const lateScores = [buildRoundScore({playerId: SAM.id, hole: 18, gross: 3})];
+  const snapshot = buildSnapshot({...FINISH, revision: 2, lateScores});
+
+  await renderRound(FINISH, {
+    scene: 'Settlement',
+    prepare: ({fakeApi}) => fakeApi.on('GET /rounds/:code', () => snapshot),
+  });
+
+  expect(
+    await screen.findByText('A score arrived after the finish'),
+  ).toBeVisible();
+  expect(screen.getByText('Sam, hole 18: 3')).toBeVisible();
 });
 
 it('starts a rematch from this round', async () => {
