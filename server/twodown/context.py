@@ -1,6 +1,7 @@
 """What a request or a task works with: process-wide resources and one transaction."""
 
 import asyncio
+import math
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -44,6 +45,7 @@ class Resources:
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.redis = RedisLink(settings.redis_url, settings.redis_prefix)
         self.rate_limiter = RateLimiter(self.redis)
+        self.refetch_semaphore = asyncio.Semaphore(math.ceil(settings.database_pool_size / 2))
         self.hub = Hub(settings, self.redis, self.engine)
 
     async def close(self) -> None:
@@ -104,6 +106,16 @@ async def provide_context(connection: HTTPConnection) -> AsyncIterator[Context]:
 
 # The function scope returns the connection to the pool before a slow response is sent.
 CurrentContext = Annotated[Context, Depends(provide_context, scope="function")]
+
+
+async def limit_refetch_concurrency(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Leave half of the pool to writes while thousands of viewers refetch at once."""
+    resources: Resources = connection.app.state.resources
+    async with resources.refetch_semaphore:
+        yield
+
+
+LimitedConcurrency = Depends(limit_refetch_concurrency, scope="function")
 
 
 def run_in_context(

@@ -1,16 +1,22 @@
+import asyncio
+
 import httpx
 import pytest
 from starlette.requests import HTTPConnection
 
 from tests.factories import (
     build_round,
+    build_score,
     create_round,
+    get_round,
     join_round,
     post_message,
+    put_scores,
     read_error,
     report_new_message,
 )
 from tests.processes import ApiProgram
+from tests.servers import wait_until
 from twodown.rate_limits import get_client_address
 from twodown.settings import Settings
 
@@ -126,6 +132,28 @@ async def test_malformed_body_is_refused(client, content):
     response = await client.post("/devices", content=content, headers=JSON_HEADERS)
 
     assert read_error(response)[0] in {400, 422}
+
+
+async def test_stalled_snapshots_do_not_delay_a_score(
+    host, client, resources, golf_round, monkeypatch
+):
+    stalled_codes, is_released = [], asyncio.Event()
+
+    async def stall(code):
+        stalled_codes.append(code)
+        await is_released.wait()
+        return 0
+
+    monkeypatch.setattr(resources.hub, "get_viewer_count", stall)
+
+    async with asyncio.TaskGroup() as tasks:
+        for _ in range(3 * resources.settings.database_pool_size):
+            tasks.create_task(get_round(client, golf_round))
+        await wait_until(lambda: len(stalled_codes) >= resources.settings.database_pool_size / 2)
+        response = await put_scores(host, golf_round, build_score(golf_round))
+        is_released.set()
+
+    assert response.status_code == 200
 
 
 async def test_unknown_route_has_the_error_shape(client):

@@ -7,6 +7,7 @@ from websockets import ConnectionClosed
 from tests.factories import build_score, create_round, put_scores
 from tests.servers import connect_socket, open_socket, receive_event
 from twodown.realtime.presence import Presence
+from twodown.realtime.subscriber import Subscriber
 from twodown.rounds.access import read_round_revisions
 from twodown.rounds.schemas import StateEvent
 
@@ -14,7 +15,6 @@ from twodown.rounds.schemas import StateEvent
 @pytest.fixture
 def settings(settings):
     settings.heartbeat_interval_seconds = 0.1
-    settings.socket_queue_size = 32
     return settings
 
 
@@ -130,13 +130,36 @@ async def test_slow_socket_is_closed_and_delays_no_other(
     resources, golf_round, server_url, socket_path
 ):
     code, stalled_socket = golf_round["code"], StalledSocket()
+    subscriber = Subscriber(stalled_socket, queue_size=32, is_viewer=True)
 
     async with open_socket(server_url, socket_path) as connection, asyncio.TaskGroup() as tasks:
-        tasks.create_task(
-            resources.hub.stream_events(stalled_socket, code, read_round_revisions, is_viewer=True)
-        )
+        tasks.create_task(resources.hub.stream_events(subscriber, code, read_round_revisions))
         for revision in range(40):
             await resources.hub.publish(code, StateEvent(revision=revision, reason="updated"))
             await receive_event(connection, "state", revision=revision)
 
     assert stalled_socket.close_code == 4408
+
+
+async def test_code_of_a_round_does_not_open_a_duel_socket(golf_round, server_url, socket_path):
+    async with (
+        open_socket(server_url, socket_path),
+        connect_socket(server_url, f"/duels/{golf_round['code']}/socket") as connection,
+    ):
+        with pytest.raises(ConnectionClosed, match="4404"):
+            await connection.recv()
+
+
+async def test_concurrent_revision_reads_share_one_query(resources):
+    queried_codes = []
+
+    async def read_revisions(session, codes):
+        queried_codes.append(codes)
+        return {"AAAAAA": 7}
+
+    revisions = await asyncio.gather(
+        resources.hub.revisions.load_revision(read_revisions, "AAAAAA"),
+        resources.hub.revisions.load_revision(read_revisions, "BBBBBB"),
+    )
+
+    assert (revisions, queried_codes) == ([7, None], [{"AAAAAA", "BBBBBB"}])

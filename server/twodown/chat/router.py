@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path, Query, Request
 
 from twodown.chat import reports, service
 from twodown.chat.schemas import ChatMessage, ChatMessageCreate, ChatPage, ReportCreate
-from twodown.context import CurrentContext
+from twodown.context import CurrentContext, LimitedConcurrency
 from twodown.devices.auth import CurrentDevice
 from twodown.rate_limits import get_client_address
 from twodown.rounds.access import RoundByCode, RoundId, require_member
@@ -13,7 +13,7 @@ from twodown.rounds.access import RoundByCode, RoundId, require_member
 router = APIRouter(prefix="/rounds", tags=["chat"])
 
 
-@router.get("/{code}/chat")
+@router.get("/{code}/chat", dependencies=[LimitedConcurrency])
 async def list_messages(
     context: CurrentContext,
     golf_round: RoundByCode,

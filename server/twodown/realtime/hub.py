@@ -1,17 +1,16 @@
 """Delivers events to the sockets of every API process. A channel is named by its code."""
 
 import asyncio
-from collections import defaultdict
 from collections.abc import AsyncIterator, Awaitable, Callable, Collection
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass, field
 
 import structlog
 from redis.exceptions import RedisError
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
-from starlette.websockets import WebSocket
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from twodown.realtime.presence import Presence
+from twodown.realtime.revisions import RevisionLoader, RevisionReader
 from twodown.realtime.schemas import HeartbeatEvent, ViewersEvent
 from twodown.realtime.subscriber import CloseCode, Subscriber
 from twodown.redis_link import RedisLink
@@ -21,9 +20,6 @@ from twodown.settings import Settings
 logger = structlog.get_logger()
 
 RESUBSCRIBE_DELAY_SECONDS = 0.5
-
-RevisionReader = Callable[[AsyncSession, Collection[str]], Awaitable[dict[str, int]]]
-"""Returns the revision for each of the codes whose round or duel still exists."""
 
 
 @dataclass
@@ -37,10 +33,7 @@ class Hub:
     def __init__(self, settings: Settings, redis: RedisLink, engine: AsyncEngine) -> None:
         self._settings = settings
         self._redis = redis
-        # A lone read needs no transaction, which would triple its round trips.
-        self._create_session = async_sessionmaker(
-            engine.execution_options(isolation_level="AUTOCOMMIT")
-        )
+        self.revisions = RevisionLoader(engine)
         self._presence = Presence(redis, 3 * settings.heartbeat_interval_seconds)
         self._topic = redis.build_key("events")
         self._channels: dict[str, Channel] = {}
@@ -85,24 +78,17 @@ class Hub:
         return self._count_local_viewers(code) if count is None else count
 
     async def stream_events(
-        self, websocket: WebSocket, code: str, read_revisions: RevisionReader, is_viewer: bool
-    ) -> bool:
-        """Send events to an accepted socket until it closes. Return False for an unknown code."""
-        subscriber = Subscriber(websocket, self._settings.socket_queue_size, is_viewer)
+        self, subscriber: Subscriber, code: str, read_revisions: RevisionReader
+    ) -> None:
+        """Send the channel's events to `subscriber` until its socket closes."""
         channel = self._channels.setdefault(code, Channel(read_revisions))
         channel.subscribers.add(subscriber)
+        self._changed_channels[code] = channel
         try:
-            # The revision is read after subscribing, so that no write falls between the two.
-            revisions = await self._read_revisions({code: channel})
-            if code not in revisions:
-                return False
-            subscriber.enqueue(build_heartbeat(revisions[code]))
-            self._changed_channels[code] = channel
             await subscriber.run()
-            self._changed_channels[code] = channel
-            return True
         finally:
             channel.subscribers.remove(subscriber)
+            self._changed_channels[code] = channel
             if not channel.subscribers:
                 del self._channels[code]
 
@@ -159,14 +145,17 @@ class Hub:
         )
 
     async def _read_revisions(self, channels: dict[str, Channel]) -> dict[str, int]:
-        codes_by_reader: dict[RevisionReader, list[str]] = defaultdict(list)
-        for code, channel in channels.items():
-            codes_by_reader[channel.read_revisions].append(code)
-        revisions: dict[str, int] = {}
-        for read_revisions, codes in codes_by_reader.items():
-            async with self._create_session() as session:
-                revisions |= await read_revisions(session, codes)
-        return revisions
+        revisions = await asyncio.gather(
+            *(
+                self.revisions.load_revision(channel.read_revisions, code)
+                for code, channel in channels.items()
+            )
+        )
+        return {
+            code: revision
+            for code, revision in zip(channels, revisions, strict=True)
+            if revision is not None
+        }
 
 
 def build_heartbeat(revision: int | None) -> str | CloseCode:

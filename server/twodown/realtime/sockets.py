@@ -4,8 +4,9 @@ from twodown.codes.service import look_up_code
 from twodown.context import Resources
 from twodown.errors import RateLimitedError
 from twodown.middleware import report_failure
-from twodown.realtime.hub import RevisionReader
-from twodown.realtime.subscriber import CloseCode, close_socket
+from twodown.realtime.hub import build_heartbeat
+from twodown.realtime.revisions import RevisionReader
+from twodown.realtime.subscriber import CloseCode, Subscriber, close_socket
 
 
 async def serve_socket(
@@ -17,17 +18,24 @@ async def serve_socket(
     """
     resources: Resources = websocket.app.state.resources
 
-    async def stream_events(code: str) -> bool | None:
-        return await resources.hub.stream_events(websocket, code, read_revisions, is_viewer) or None
+    async def find_channel(code: str) -> tuple[str, int] | None:
+        revision = await resources.hub.revisions.load_revision(read_revisions, code)
+        return None if revision is None else (code, revision)
 
     await websocket.accept()
     try:
         async with resources.open_context() as context:
-            was_found = await look_up_code(context, websocket, typed_code, stream_events)
-        if not was_found:
-            await close_socket(websocket, CloseCode.NOT_FOUND)
+            channel = await look_up_code(context, websocket, typed_code, find_channel)
     except RateLimitedError:
-        await close_socket(websocket, CloseCode.RATE_LIMITED)
+        return await close_socket(websocket, CloseCode.RATE_LIMITED)
     except Exception as error:
         report_failure(error)
-        await close_socket(websocket, CloseCode.RETRY_LATER)
+        return await close_socket(websocket, CloseCode.RETRY_LATER)
+    if channel is None:
+        return await close_socket(websocket, CloseCode.NOT_FOUND)
+
+    # A write since the read is revealed by the `viewers` event that follows every subscription.
+    code, revision = channel
+    subscriber = Subscriber(websocket, resources.settings.socket_queue_size, is_viewer)
+    subscriber.enqueue(build_heartbeat(revision))
+    return await resources.hub.stream_events(subscriber, code, read_revisions)

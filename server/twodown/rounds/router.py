@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Request, WebSocket
 
-from twodown.context import CurrentContext
+from twodown.context import CurrentContext, LimitedConcurrency
 from twodown.devices.auth import BearerCredentials, CurrentDevice, OptionalDevice
 from twodown.realtime.sockets import serve_socket
 from twodown.rounds import members, presses, schemas, scores, service, settlement, terms
@@ -38,7 +38,7 @@ async def write_scores(
     return await scores.write_scores(context, access, body)
 
 
-@router.get("/{code}")
+@router.get("/{code}", dependencies=[LimitedConcurrency])
 async def get_round(
     context: CurrentContext, request: Request, device: OptionalDevice, code: str
 ) -> schemas.RoundSnapshot:
