@@ -9,7 +9,6 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any, TypeVar
-from uuid import uuid4
 
 import aiofiles
 import aiofiles.os
@@ -21,6 +20,7 @@ from starlette.requests import ClientDisconnect
 
 from twodown.context import Context
 from twodown.errors import ApiError, InvalidRequestError
+from twodown.media.files import replace_atomically
 
 FILE_PART_NAME = "file"
 MAX_FIELD_COUNT = 8
@@ -50,14 +50,10 @@ class Upload:
     async def save(self, destination: Path) -> None:
         """Write the file so that `destination` is either complete or absent."""
         await aiofiles.os.makedirs(destination.parent, exist_ok=True)
-        partial_path = destination.with_name(f"{uuid4().hex}.partial")
-        try:
+        with replace_atomically(destination) as partial_path:
             async with aiofiles.open(partial_path, "wb") as output:
                 while chunk := await self.file.read(CHUNK_BYTES):
                     await output.write(chunk)
-            partial_path.replace(destination)
-        finally:
-            partial_path.unlink(missing_ok=True)
 
 
 @asynccontextmanager

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Request
+from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import FileResponse
 
 from twodown.billing.dependencies import require_entitlement
@@ -11,6 +11,7 @@ from twodown.media.upload import describe_upload, receive_upload
 from twodown.moments import service
 from twodown.moments.schemas import MomentCreate, MomentPage, MomentUpload
 from twodown.moments.storage import MEDIA_KEY_PATTERN, MEDIA_URL_PREFIX, THUMBNAIL_NAME, VIDEO_NAME
+from twodown.paging import PageCursor, PageSize
 from twodown.rounds.access import RoundByCode
 
 MAX_UPLOAD_BYTES = 100 * 1024 * 1024
@@ -60,8 +61,8 @@ async def delete_moment(
 async def list_moments(
     context: CurrentContext,
     golf_round: RoundByCode,
-    before: Annotated[int | None, Query(ge=1, lt=2**31)] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 24,
+    before: PageCursor = None,
+    limit: PageSize = 24,
 ) -> MomentPage:
     return await service.list_moments(context, golf_round.id, before, limit)
 

@@ -11,6 +11,7 @@ from twodown.moments import schemas
 from twodown.moments.models import Moment
 from twodown.moments.processing import PROCESS_MOMENT_TASK
 from twodown.moments.storage import MomentDirectory, generate_media_key
+from twodown.paging import fetch_page
 from twodown.rounds.access import Access, require_member, require_unmuted
 from twodown.rounds.changes import raise_revision
 from twodown.rounds.errors import HostOnlyError
@@ -118,18 +119,11 @@ async def delete_moment(context: Context, device: Device, moment_id: UUID) -> No
 async def list_moments(
     context: Context, round_id: UUID, before: int | None, limit: int
 ) -> schemas.MomentPage:
-    query = (
-        select(Moment)
-        .filter_by(round_id=round_id, status="ready")
-        .order_by(Moment.sequence.desc())
-        .limit(limit + 1)
-    )
-    if before is not None:
-        query = query.where(Moment.sequence < before)
-    moments = (await context.session.scalars(query)).all()
+    query = select(Moment).filter_by(round_id=round_id, status="ready")
+    moments, next_before = await fetch_page(context.session, query, Moment.sequence, before, limit)
     return schemas.MomentPage(
-        moments=[schemas.Moment.model_validate(moment) for moment in moments[:limit]],
-        next_before=moments[limit - 1].sequence if len(moments) > limit else None,
+        moments=[schemas.Moment.model_validate(moment) for moment in moments],
+        next_before=next_before,
     )
 
 
