@@ -14,6 +14,7 @@ import {
   queueClip,
   UPLOAD_ID,
 } from 'test/momentFactories';
+import {pressButton} from 'test/pressButton';
 import {renderElement, renderScene} from 'test/renderScene';
 
 import {MomentsTab} from '.';
@@ -41,10 +42,6 @@ async function renderTab(moments: Moment[] = [], role: Role = 'host') {
   });
   await screen.findByText(moments[0]?.caption ?? 'No Moments yet');
   return {...app, files, setMoments};
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 describe('the feed', () => {
@@ -143,6 +140,26 @@ describe('playback', () => {
     fireEvent(screen.UNSAFE_getByType(Video), 'error');
 
     expect(screen.getByText('This clip won’t play')).toBeOnTheScreen();
+  });
+
+  it('closes when another scene opens over the round', async () => {
+    const fakeApi = createFakeApi();
+    fakeApi.on('GET /rounds/:code/moments', () => ({
+      moments: [buildMoment()],
+      nextBefore: null,
+    }));
+    const {navigation} = await renderScene(
+      'Round',
+      {roundId: ROUND_ID, tab: 'moments'},
+      {rounds: [buildSnapshot()], fakeApi},
+    );
+    await pressButton(/^Play Morgan’s Moment/);
+
+    await act(async () => navigation.navigate('HowItWorks'));
+
+    expect(
+      screen.queryByLabelText('Pause', {includeHiddenElements: true}),
+    ).toBeNull();
   });
 
   it('closes when the Moment is deleted', async () => {

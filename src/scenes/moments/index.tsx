@@ -17,7 +17,9 @@ import {useStyles} from './styles';
 import {UploadRow} from './UploadRow';
 import {useMomentsViewModel} from './useMomentsViewModel';
 
-export function MomentsTab({roundId}: {roundId: string; isActive: boolean}) {
+type Props = {roundId: string; isActive: boolean};
+
+export function MomentsTab({roundId, isActive}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
   const paddingBottom = useBottomPadding();
@@ -99,7 +101,8 @@ export function MomentsTab({roundId}: {roundId: string; isActive: boolean}) {
           />
         </View>
       )}
-      {playingMoment && (
+      {/* A modal would otherwise cover the scene that a link opens. */}
+      {isActive && playingMoment && (
         <MomentPlayer
           moment={playingMoment}
           onClose={() => viewModel.setPlayingId(null)}
