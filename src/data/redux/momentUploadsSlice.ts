@@ -55,6 +55,18 @@ export const momentUploadsSlice = createSlice({
     uploadRefused(state, {payload}: PayloadAction<{id: string; code: string}>) {
       setStage(state, payload.id, 'refused', payload.code);
     },
+    /** The round was shared again under `newRoundId`, where its clips are sent instead. */
+    uploadsMoved(
+      state,
+      {payload}: PayloadAction<{roundId: string; newRoundId: string}>,
+    ) {
+      for (const upload of state.uploads) {
+        if (upload.roundId === payload.roundId) {
+          upload.roundId = payload.newRoundId;
+          setStage(state, upload.id, 'queued');
+        }
+      }
+    },
     uploadRemoved(state, {payload: id}: PayloadAction<string>) {
       state.uploads = state.uploads.filter(upload => upload.id !== id);
     },

@@ -1,84 +1,22 @@
-import type {Schemas} from 'data/api/types';
+import {momentUploadActions} from 'data/redux/momentUploadsSlice';
 import {dataErased} from 'data/redux/persistence';
-import {
-  momentUploadActions,
-  selectMomentUploads,
-} from 'data/redux/momentUploadsSlice';
 import {roundRemoved, setScore} from 'data/redux/rounds';
-import {
-  createTestDataLayer,
-  type TestDataOptions,
-} from 'test/createTestDataLayer';
-import {ALEX, buildSnapshot, buildUuid, ROUND_ID} from 'test/factories';
+import {ALEX, buildUuid, ROUND_ID} from 'test/factories';
 import {buildErrorResponse} from 'test/fakeApi';
-import {createFakeFiles} from 'test/fakeFiles';
 import {createMemoryStorage} from 'test/memoryStorage';
+import {buildRefusalResponse, UPLOAD_ID} from 'test/momentFactories';
 import {
-  ACCEPTED_RESPONSE,
-  buildRefusalResponse,
-  queueClip,
-  UPLOAD_ID,
-} from 'test/momentFactories';
+  advanceTime,
+  BACKOFF_MS,
+  registerUploadQueueHooks,
+  startPhone,
+} from 'test/uploadQueue';
 
-import {
-  createUploadQueue,
-  SCORE_WAIT_LIMIT_MS,
-  type UploadQueue,
-} from './uploadQueue';
+import {SCORE_WAIT_LIMIT_MS} from './uploadQueue';
 
-const BACKOFF_MS = 10_000;
 const SCORE = {playerId: ALEX.id, hole: 1, gross: 4, isPickedUp: false};
 
-const queues: UploadQueue[] = [];
-
-async function startPhone(
-  options: TestDataOptions = {},
-  files = createFakeFiles(),
-) {
-  const startup = createTestDataLayer({
-    rounds: [buildSnapshot()],
-    backoff: () => BACKOFF_MS,
-    ...options,
-  });
-  await advanceTime(0);
-  const dataLayer = await startup;
-  const queue = createUploadQueue(dataLayer, files);
-  queues.push(queue);
-
-  return {
-    ...dataLayer,
-    files,
-    queue,
-    getUploads: () => selectMomentUploads(dataLayer.getState()),
-    async postClip(id = UPLOAD_ID) {
-      queueClip(dataLayer, files, {id});
-      await advanceTime(0);
-    },
-    /** The server accepts uploads, and reports `status` for them. */
-    setServerStatus(
-      status: Schemas['MomentUpload']['status'],
-      rejectionCode: Schemas['MomentUpload']['rejectionCode'] = null,
-    ) {
-      files.handleUpload = async () => ACCEPTED_RESPONSE;
-      dataLayer.fakeApi.on('GET /moments/:id', () => ({status, rejectionCode}));
-    },
-    stallUploads() {
-      files.handleUpload = () => new Promise(() => {});
-    },
-  };
-}
-
-function advanceTime(durationMs: number) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-beforeEach(() =>
-  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']}),
-);
-afterEach(() => {
-  queues.splice(0).forEach(queue => queue.stop());
-  jest.useRealTimers();
-});
+registerUploadQueueHooks();
 
 it('uploads the stored clip with its details and the device token', async () => {
   const phone = await startPhone();
