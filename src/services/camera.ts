@@ -27,6 +27,12 @@ export interface CameraSettings {
   resolution: CameraResolution;
 }
 
+export const INITIAL_CAMERA_SETTINGS: CameraSettings = {
+  facing: 'back',
+  isMuted: false,
+  resolution: '720p',
+};
+
 export interface RecordedClip {
   /** A temporary file that the caller owns. See `FileService`. */
   uri: string;

@@ -1,4 +1,5 @@
 import {Button} from 'components/Button';
+import {FieldError} from 'components/FieldError';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
@@ -44,11 +45,7 @@ export function ConfirmSheet({
         </>
       }>
       <Text color="textSecondary">{message}</Text>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="accentText">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {spacing} from 'theme';
+import {createEmitter} from 'utils/createEmitter';
 
 import {useStyles} from './styles';
 
@@ -20,14 +21,14 @@ const KINDS = {
 
 type Toast = {message: string; kind: keyof typeof KINDS};
 
-const listeners = new Set<(toast: Toast) => void>();
+const toasts = createEmitter<Toast>();
 
 /** Shows `message` briefly over the current screen. An open sheet covers it. */
 export function showToast(
   message: string,
   kind: Toast['kind'] = 'success',
 ): void {
-  listeners.forEach(listener => listener({message, kind}));
+  toasts.emit({message, kind});
 }
 
 /** Draws the latest toast. The app mounts one, above the navigator. */
@@ -36,12 +37,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
-  useEffect(() => {
-    listeners.add(setToast);
-    return () => {
-      listeners.delete(setToast);
-    };
-  }, []);
+  useEffect(() => toasts.subscribe(setToast), []);
 
   useEffect(() => {
     if (!toast) {

@@ -1,6 +1,10 @@
 import type {Score, Segment} from './types';
 
 export const HOLE_COUNT = 18;
+export const HOLE_NUMBERS: readonly number[] = Array.from(
+  {length: HOLE_COUNT},
+  (_, index) => index + 1,
+);
 export const SEGMENTS: readonly Segment[] = ['front', 'back', 'total'];
 
 const LAST_FRONT_HOLE = 9;

@@ -11,6 +11,7 @@ export {
   getPlayOrder,
   getUnscoredRanges,
   HOLE_COUNT,
+  HOLE_NUMBERS,
   type HoleRange,
   isHoleInSegment,
   isScoreEntered,

@@ -9,6 +9,7 @@ import {
 import {selectHasPendingWrites} from 'data/redux/rounds';
 import {createOutbox, type Queue} from 'data/sync/outbox';
 import type {FileService} from 'services/files';
+import {createEmitter} from 'utils/createEmitter';
 
 import {deleteClipFiles, sendClip} from './clipFiles';
 import {refetchFeed} from './feedQuery';
@@ -23,7 +24,7 @@ type Transfer = {id: string; fraction: number; hasFailed: boolean};
 export function createUploadQueue(dataLayer: DataLayer, files: FileService) {
   const {store, api, queryClient, backoff, reportError} = dataLayer;
   const {dispatch, getState} = store;
-  const listeners = new Set<() => void>();
+  const transferChanges = createEmitter<void>();
   let transfer: Transfer | null = null;
   let transferController: AbortController | undefined;
   let scoreWaitTimer: ReturnType<typeof setTimeout> | undefined;
@@ -31,7 +32,7 @@ export function createUploadQueue(dataLayer: DataLayer, files: FileService) {
 
   function setTransfer(newTransfer: Transfer | null) {
     transfer = newTransfer;
-    listeners.forEach(listener => listener());
+    transferChanges.emit();
   }
 
   async function sendUpload(upload: MomentUpload) {
@@ -138,10 +139,7 @@ export function createUploadQueue(dataLayer: DataLayer, files: FileService) {
 
   return {
     getTransfer: () => transfer,
-    subscribeToTransfer(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToTransfer: transferChanges.subscribe,
     retryUpload(id: string) {
       dispatch(actions.uploadRequeued(id));
       outbox.retryNow();

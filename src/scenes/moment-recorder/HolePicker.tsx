@@ -3,13 +3,12 @@ import {ScrollView, View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {HOLE_COUNT} from 'domain/nassau';
+import {HOLE_NUMBERS} from 'domain/nassau';
 import {translate} from 'i18n';
 import {MIN_TARGET_SIZE, spacing} from 'theme';
 
 import {useStyles} from './styles';
 
-const HOLES = Array.from({length: HOLE_COUNT}, (_, index) => index + 1);
 const CHIP_PITCH = MIN_TARGET_SIZE + spacing.sm;
 const CHIPS_BEFORE_SELECTION = 2;
 
@@ -62,7 +61,7 @@ export function HolePicker({value, onChange}: Props) {
             scrollRef.current?.scrollTo({x: initialOffset, animated: false})
           }
           contentContainerStyle={styles.chipRow}>
-          {HOLES.map(renderChip)}
+          {HOLE_NUMBERS.map(renderChip)}
         </ScrollView>
       </View>
     </View>

@@ -1,46 +1,32 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {showToast} from 'components/Toast';
 import {useCameraSession} from 'features/camera';
 import {MAX_CLIP_SECONDS, MIN_CLIP_SECONDS} from 'features/moments';
 import {translate} from 'i18n';
 import {useServices} from 'services';
-import type {
-  CameraSession,
-  CameraSettings,
-  RecordedClip,
-  Recording,
+import {
+  INITIAL_CAMERA_SETTINGS,
+  type CameraSession,
+  type CameraSettings,
+  type RecordedClip,
+  type Recording,
 } from 'services/camera';
+import {useCurrentTime} from 'utils/useCurrentTime';
 
-const INITIAL_SETTINGS: CameraSettings = {
-  facing: 'back',
-  isMuted: false,
-  resolution: '720p',
-};
 const COUNTDOWN_INTERVAL_MS = 50;
 
 function useRemainingSeconds(recording: Recording | null): number {
-  const [nowMs, setNowMs] = useState(0);
-
-  useEffect(() => {
-    if (recording) {
-      const timer = setInterval(
-        () => setNowMs(Date.now()),
-        COUNTDOWN_INTERVAL_MS,
-      );
-      return () => clearInterval(timer);
-    }
-  }, [recording]);
-
+  const nowMs = useCurrentTime(recording ? COUNTDOWN_INTERVAL_MS : null);
   const elapsedMs = recording ? Math.max(0, nowMs - recording.startedAtMs) : 0;
   return Math.max(0, MAX_CLIP_SECONDS - elapsedMs / 1000);
 }
 
 export function useRecorderViewModel(onRecorded: (clip: RecordedClip) => void) {
   const {camera: cameraService, files} = useServices();
-  const camera = useCameraSession(INITIAL_SETTINGS);
-  const [settings, setSettings] = useState(INITIAL_SETTINGS);
+  const camera = useCameraSession(INITIAL_CAMERA_SETTINGS);
+  const [settings, setSettings] = useState(INITIAL_CAMERA_SETTINGS);
   const [recording, setRecording] = useState<Recording | null>(null);
   const [isBusy, setBusy] = useState(false);
   const remainingSeconds = useRemainingSeconds(recording);

@@ -7,6 +7,8 @@ import {
   type Constraint,
 } from 'react-native-vision-camera';
 
+import {createEmitter} from 'utils/createEmitter';
+
 import {
   areCameraSettingsEqual,
   CAMERA_BIT_RATES,
@@ -69,7 +71,7 @@ export async function openNativeCameraSession(
   });
 
   let recording: Recording | undefined;
-  const listeners = new Set<(isInterrupted: boolean) => void>();
+  const interruptions = createEmitter<boolean>();
   const interruptionSources = new Set<'camera' | 'background'>();
 
   function setInterruption(source: 'camera' | 'background', isActive: boolean) {
@@ -82,7 +84,7 @@ export async function openNativeCameraSession(
     }
     const isInterrupted = interruptionSources.size > 0;
     if (isInterrupted !== wasInterrupted) {
-      listeners.forEach(listener => listener(isInterrupted));
+      interruptions.emit(isInterrupted);
     }
   }
 
@@ -120,10 +122,7 @@ export async function openNativeCameraSession(
       return recording;
     },
 
-    onInterruption(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onInterruption: interruptions.subscribe,
 
     async close() {
       recording?.stop();
