@@ -1,20 +1,14 @@
 import {z} from 'zod';
 
 import {translate, type TranslationKey} from 'i18n';
+import {MAX_PERSON_NAME_LENGTH, normalizeName} from 'utils/names';
 import {countCharacters} from 'utils/text';
 
 import {parseHandicapIndex, parseStake} from './parseNumbers';
 
-const MAX_PERSON_NAME_LENGTH = 24;
 const MAX_COURSE_NAME_LENGTH = 80;
 
 export const CENTS_PER_UNIT = 100;
-
-/** Collapses the line breaks, tabs and invisible spaces of pasted text. */
-export function normalizeName(text: string): string {
-  // eslint-disable-next-line no-control-regex -- the server refuses control characters
-  return text.replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ').trim();
-}
 
 export function isSameName(first: string, second: string): boolean {
   return (

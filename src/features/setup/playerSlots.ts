@@ -1,6 +1,7 @@
 import type {Side} from 'domain/nassau';
+import {normalizeName} from 'utils/names';
 
-import {isSameName, normalizeName} from './fieldSchemas';
+import {isSameName} from './fieldSchemas';
 
 export type RoundFormat = 'singles' | 'fourball';
 

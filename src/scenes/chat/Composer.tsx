@@ -8,8 +8,10 @@ import {
   countRemainingCharacters,
   getNameError,
   getTextError,
+  normalizeMessage,
 } from 'features/chat/draft';
 import {translate} from 'i18n';
+import {normalizeName} from 'utils/names';
 
 import {useStyles} from './styles';
 
@@ -19,24 +21,27 @@ const COUNTER_THRESHOLD = 50;
 type Props = {
   /** Empty until the user has given a name, which the composer then asks for. */
   authorName: string;
+  /** The name field's first value. */
+  suggestedName: string;
   onSend: (authorName: string, text: string) => void;
 };
 
-export function Composer({authorName, onSend}: Props) {
+export function Composer({authorName, suggestedName, onSend}: Props) {
   const styles = useStyles();
   const [text, setText] = useState('');
-  const [typedName, setTypedName] = useState('');
+  const [typedName, setTypedName] = useState(suggestedName);
   const [nameError, setNameError] = useState<string>();
   const textError = getTextError(text);
   const remainingCount = countRemainingCharacters(text);
-  const canSend = text.trim() !== '' && !textError;
+  const message = normalizeMessage(text);
+  const canSend = message !== '' && !textError;
 
   function submitMessage() {
-    const name = authorName || typedName.trim();
+    const name = authorName || normalizeName(typedName);
     const error = getNameError(name);
     setNameError(error);
     if (canSend && !error) {
-      onSend(name, text);
+      onSend(name, message);
       setText('');
     }
   }

@@ -97,7 +97,11 @@ export function ChatTab({
             message={translate('errors.muted')}
           />
         ) : (
-          <Composer authorName={chat.authorName} onSend={chat.sendMessage} />
+          <Composer
+            authorName={chat.authorName}
+            suggestedName={chat.suggestedName}
+            onSend={chat.sendMessage}
+          />
         )}
       </View>
       {chat.selectedItem && (

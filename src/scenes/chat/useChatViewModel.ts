@@ -59,7 +59,9 @@ export function useChatViewModel(roundId: string, isActive: boolean) {
     hasOlder,
     isLoadingOlder,
     isMuted: membership?.isMuted ?? false,
-    authorName: displayName || (membership?.displayName ?? ''),
+    authorName: displayName,
+    // A host with no display name has the first player's, who may be someone else.
+    suggestedName: membership?.displayName ?? '',
     selectedItem: items.find(({id}) => id === selectedId),
     selectItem: useCallback((item: ChatItem) => setSelectedId(item.id), []),
     clearSelection: () => setSelectedId(null),

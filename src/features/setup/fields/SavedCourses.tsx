@@ -6,9 +6,10 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectSavedCourses, type SavedCourse} from 'data/redux/savedSetupSlice';
 import {translate} from 'i18n';
+import {normalizeName} from 'utils/names';
 
 import {isSameCard, PLACEHOLDER_CARD, toCardText} from '../card';
-import {isSameName, normalizeName} from '../fieldSchemas';
+import {isSameName} from '../fieldSchemas';
 import {useRoundFormContext} from '../roundForm';
 
 const MAX_CHIP_COUNT = 20;
