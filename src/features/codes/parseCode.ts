@@ -35,6 +35,12 @@ export function parseCode(text: string): ParsedCode {
   return validateCode(normalizedText, null);
 }
 
+/** Returns the code in `text`, or undefined if it has no valid one. */
+export function findCode(text: string): string | undefined {
+  const parsedCode = parseCode(text);
+  return 'code' in parsedCode ? parsedCode.code : undefined;
+}
+
 function validateCode(text: string, kind: CodeKind | null): ParsedCode {
   const code = text.replace(SEPARATORS, '').toUpperCase();
   if (code === '') {

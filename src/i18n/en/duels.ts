@@ -4,6 +4,7 @@ export const duels = {
   join: 'Join Duel',
   terms: '%{format} · %{stake} Nassau',
   deleteWarning: 'Its duel becomes void, unless it has already been settled.',
+  endEarlyWarning: 'The duel’s unfinished bets are void, whichever you choose.',
   needsConnection: 'Duels need a connection to create or join.',
 
   intro: {
@@ -76,6 +77,8 @@ export const duels = {
     previewTitle: 'See the terms first',
     previewHint: 'You check the stake and everyone’s strokes before you join.',
     title: 'You’re challenged',
+    ownTitle: 'Your group’s challenge',
+    ownMessage: 'The other group joins with this code.',
     lineup: 'You field %{names}. Joining is final.',
     changeCode: 'Change code',
     fullMessage:

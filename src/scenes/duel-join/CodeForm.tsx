@@ -12,6 +12,7 @@ import {IconTile} from 'components/IconTile';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {codeSchema} from 'features/codes/codeSchema';
+import {findCode} from 'features/codes/parseCode';
 import {ConnectionNotice} from 'features/duels';
 import {translate} from 'i18n';
 import {toTextFieldProps} from 'utils/forms';
@@ -37,8 +38,7 @@ export function CodeForm({
     defaultValues: {code: submittedCode ?? ''},
   });
   const field = toTextFieldProps(useController({control, name: 'code'}));
-  const isUnchanged =
-    codeSchema.safeParse(field.value).data?.code === submittedCode;
+  const isUnchanged = (findCode(field.value) ?? field.value) === submittedCode;
   const submitForm = handleSubmit(({code: {code}}) => {
     Keyboard.dismiss();
     onSubmit(code);

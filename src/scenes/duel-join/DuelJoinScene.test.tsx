@@ -22,14 +22,11 @@ import {renderScene} from 'test/renderScene';
 function renderJoin(
   getDuel: () => unknown,
   round: RoundSnapshot = buildSnapshot(),
+  code: string = DUEL_LINK.code,
 ) {
   const fakeApi = createFakeApi();
   fakeApi.on('GET /duels/:code', getDuel);
-  return renderScene(
-    'DuelJoin',
-    {code: DUEL_LINK.code},
-    {rounds: [round], fakeApi},
-  );
+  return renderScene('DuelJoin', {code}, {rounds: [round], fakeApi});
 }
 
 async function pressButton(name: string) {
@@ -41,6 +38,26 @@ it('keeps an unknown code in its field, with the error', async () => {
 
   expect(await screen.findByText('Duel not found')).toBeVisible();
   expect(screen.getByLabelText('Duel code')).toHaveDisplayValue(DUEL_LINK.code);
+});
+
+it('opens a link in lower case that ends in a full stop', async () => {
+  const {fakeApi} = await renderJoin(
+    () => buildInvitation(),
+    buildSnapshot(),
+    'd4el77.',
+  );
+
+  await screen.findByText('You’re challenged');
+
+  expect(fakeApi.requests).toContainEqual(
+    expect.objectContaining({path: '/duels/D4EL77'}),
+  );
+});
+
+it('shows "Duel not found" for a truncated link', async () => {
+  await renderJoin(() => buildInvitation(), buildSnapshot(), 'D4E');
+
+  expect(await screen.findByText('Duel not found')).toBeVisible();
 });
 
 it('looks the same code up again after a network failure', async () => {
@@ -104,4 +121,19 @@ it('offers its own duel to a group that is already linked', async () => {
   await renderJoin(() => buildDuel(), buildDuelRound());
 
   expect(await screen.findByRole('button', {name: 'Show Duel'})).toBeVisible();
+});
+
+it("leads the duel's creator from its code to the Duel tab", async () => {
+  const {navigation} = await renderJoin(
+    () => buildInvitation(),
+    buildDuelRound(),
+  );
+  await screen.findByText('Your group’s challenge');
+
+  await pressButton('Show Duel');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Round',
+    params: {tab: 'duel'},
+  });
 });

@@ -30,14 +30,16 @@ import {
   useInvitationViewModel,
 } from './useInvitationViewModel';
 
-function Challengers({duel}: {duel: Duel}) {
+function Challengers({duel, isOwn}: {duel: Duel; isOwn: boolean}) {
   const styles = useStyles();
   const players = listDuelPlayers(duel.sideA.players, []);
   return (
     <Card isHighlighted>
       <Glow />
       <Text role="heading" variant="title" align="center">
-        {translate('duels.invitation.title')}
+        {translate(
+          isOwn ? 'duels.invitation.ownTitle' : 'duels.invitation.title',
+        )}
       </Text>
       <View style={styles.challengers}>
         {players.map(player => (
@@ -60,7 +62,7 @@ function Challengers({duel}: {duel: Duel}) {
 export function Invitation(props: InvitationProps) {
   const {duel} = props;
   const viewModel = useInvitationViewModel(props);
-  const {lineup, duelPlayers} = viewModel;
+  const {lineup, duelPlayers, showOwnDuel} = viewModel;
   const {round} = lineup;
 
   const footer = round ? (
@@ -85,13 +87,24 @@ export function Invitation(props: InvitationProps) {
   ) : (
     <>
       <Text variant="caption" color="textSecondary" align="center">
-        {translate('duels.invitation.noRoundMessage')}
+        {translate(
+          showOwnDuel
+            ? 'duels.invitation.ownMessage'
+            : 'duels.invitation.noRoundMessage',
+        )}
       </Text>
       <Button
         label={translate('duels.invitation.startOnCourse')}
         icon={Flag}
+        variant={showOwnDuel ? 'secondary' : 'primary'}
         onPress={viewModel.startRound}
       />
+      {showOwnDuel && (
+        <Button
+          label={translate('duels.invitation.show')}
+          onPress={showOwnDuel}
+        />
+      )}
     </>
   );
 
@@ -99,7 +112,7 @@ export function Invitation(props: InvitationProps) {
     <Screen
       header={<Header title={translate('duels.join')} subtitle={duel.code} />}
       footer={footer}>
-      <Challengers duel={duel} />
+      <Challengers duel={duel} isOwn={showOwnDuel !== undefined} />
       {viewModel.warnings.map(message => (
         <Banner key={message} icon={TriangleAlert} message={message} />
       ))}

@@ -1,5 +1,6 @@
 import {getErrorText} from 'data/api/errorText';
 import {useDuelLookup} from 'data/duels';
+import {findCode} from 'features/codes/parseCode';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 
@@ -7,22 +8,22 @@ import {CodeForm} from './CodeForm';
 import {FullDuel} from './FullDuel';
 import {Invitation} from './Invitation';
 
-/** The `code` parameter is the code being looked up, from the form or from a link. */
+/** The `code` parameter is the code to look up, from the form or as a link spelled it. */
 export function DuelJoinScene({navigation, route}: SceneProps<'DuelJoin'>) {
-  const {code, roundId} = route.params ?? {};
+  const {code: codeText, roundId} = route.params ?? {};
+  const code = findCode(codeText ?? '');
   const lookup = useDuelLookup(code);
   const duel = lookup.data;
   const clearCode = () => navigation.setParams({code: undefined});
 
   if (!duel) {
     const failure = lookup.error ? getErrorText(lookup.error) : undefined;
+    const isNotFound = duel === null || code === undefined;
     return (
       <CodeForm
-        submittedCode={code}
+        submittedCode={code ?? codeText}
         isLoading={lookup.isFetching}
-        lookupError={
-          duel === null ? translate('errors.duel_not_found') : failure
-        }
+        lookupError={isNotFound ? translate('errors.duel_not_found') : failure}
         onSubmit={typedCode =>
           typedCode === code
             ? lookup.refetch()

@@ -4,8 +4,8 @@ import {useMutation} from '@tanstack/react-query';
 import {isRefusal} from 'data/api/ApiError';
 import {getErrorText} from 'data/api/errorText';
 import type {Schemas} from 'data/api/types';
-import {type Duel, joinDuel} from 'data/duels';
-import {useAppDispatch} from 'data/redux/hooks';
+import {type Duel, joinDuel, selectDuelRoundId} from 'data/duels';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {listDuelPlayers, useLineup, useShowDuel} from 'features/duels';
 
 import {listWarnings} from './listWarnings';
@@ -28,6 +28,9 @@ export function useInvitationViewModel({
   const showDuel = useShowDuel();
   const lineup = useLineup(roundId, duel);
   const {round} = lineup;
+  const creatorRoundId = useAppSelector(state =>
+    selectDuelRoundId(state, duel.id),
+  );
   const {code, courseName, holes, startingHole, revision} = duel;
   const sideSize = duel.sideA.players.length;
   const players = lineup.getPlayers(sideSize);
@@ -45,6 +48,9 @@ export function useInvitationViewModel({
 
   return {
     lineup,
+    /** Set only on the phone whose round created the duel. */
+    showOwnDuel:
+      creatorRoundId === undefined ? undefined : () => showDuel(creatorRoundId),
     sideSize,
     warnings: round ? listWarnings(duel, round) : [],
     /** Null until this group's side is complete, since the strokes depend on it. */

@@ -1,9 +1,9 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildSnapshot, ROUND_CODE} from 'test/factories';
 import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
+import {pressButton, renderRound} from 'test/roundScene';
 
 const getStrangerSnapshot = () => buildSnapshot({membership: null});
 
@@ -37,6 +37,17 @@ it("opens the host's own link in the round, without a connection", async () => {
   );
 
   expect(navigation.getCurrentRoute()?.name).toBe('Round');
+});
+
+it('returns to the round that is already open, without a second copy', async () => {
+  const {navigation} = await renderRound();
+
+  await act(async () => navigation.navigate('OpenLink', {code: ROUND_CODE}));
+
+  expect(navigation.getRootState()?.routes).toMatchObject([
+    {name: 'Home'},
+    {name: 'Round'},
+  ]);
 });
 
 it('shows "Round not found" for a deleted round', async () => {

@@ -1,4 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type Route,
+} from '@react-navigation/native';
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
@@ -6,14 +10,25 @@ import {hasErrorCode} from 'data/api/ApiError';
 import {getErrorText} from 'data/api/errorText';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectActiveRounds, watchRound} from 'data/redux/rounds';
-import {parseCode} from 'features/codes/parseCode';
+import {findCode} from 'features/codes/parseCode';
 import {getRoundRoute} from 'scenes/getRoundRoute';
+
+function isRouteOfRound(
+  route: Route<string> | undefined,
+  roundId: string,
+): boolean {
+  return (
+    (route?.name === 'Round' || route?.name === 'Viewer') &&
+    route.params !== undefined &&
+    'roundId' in route.params &&
+    route.params.roundId === roundId
+  );
+}
 
 export function useOpenLinkViewModel(linkedCode: string) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const parsedCode = parseCode(linkedCode);
-  const code = 'code' in parsedCode ? parsedCode.code : undefined;
+  const code = findCode(linkedCode);
 
   // A round in play on this phone opens without a connection.
   const storedRound = useAppSelector(state =>
@@ -31,9 +46,15 @@ export function useOpenLinkViewModel(linkedCode: string) {
   const roundId = round?.id;
   const role = round?.membership?.role;
   useEffect(() => {
-    if (roundId) {
+    if (!roundId) {
+      return;
+    }
+    const {name, params} = getRoundRoute(roundId, role);
+    const interruptedRoute = navigation.getState()?.routes.at(-2);
+    if (isRouteOfRound(interruptedRoute, roundId)) {
+      navigation.goBack();
+    } else {
       // Replacing keeps the scene that the link interrupted, with its unsaved input.
-      const {name, params} = getRoundRoute(roundId, role);
       navigation.dispatch(StackActions.replace(name, params));
     }
   }, [navigation, roundId, role]);
