@@ -14,13 +14,19 @@ export const share = {
       title: 'The code needs a connection',
       message:
         'Keep scoring. The round is saved on this phone, and its code appears here once you’re back online.',
+      action: 'Back to the round',
     },
     paused: {
       title: 'This round isn’t shared',
       message:
         'It’s saved on this phone, but its code no longer works. Go back to the round to share it again.',
+      action: 'Back to the round',
     },
-    missing: {title: 'Round not found', message: 'The host has deleted it.'},
+    missing: {
+      title: 'Round not found',
+      message: 'The host has deleted it.',
+      action: 'Back to Home',
+    },
   },
   access: 'The code lets people',
   joinRoles: {player: 'Play or watch', viewer: 'Watch only'},

@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {CodeCard} from 'components/CodeCard';
 import {EmptyState} from 'components/EmptyState';
@@ -12,6 +14,7 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {ShareLinkButtons} from 'features/codes/ShareLinkButtons';
 import {translate} from 'i18n';
+import {useReturnHome} from 'scenes/round/useReturnHome';
 import type {SceneProps} from 'scenes/routes';
 
 import {MemberList} from './MemberList';
@@ -21,14 +24,22 @@ const JOIN_ROLES = ['player', 'viewer'] as const;
 const OBSTACLE_ICONS = {offline: WifiOff, paused: CloudOff, missing: SearchX};
 
 function NoCode({obstacle}: {obstacle: Obstacle}) {
+  const navigation = useNavigation();
+  const returnHome = useReturnHome();
   return obstacle === 'pending' ? (
     <LoadingState message={translate('share.pending')} />
   ) : (
     <EmptyState
       icon={OBSTACLE_ICONS[obstacle]}
       title={translate(`share.obstacles.${obstacle}.title`)}
-      message={translate(`share.obstacles.${obstacle}.message`)}
-    />
+      message={translate(`share.obstacles.${obstacle}.message`)}>
+      <Button
+        label={translate(`share.obstacles.${obstacle}.action`)}
+        onPress={
+          obstacle === 'missing' ? returnHome : () => navigation.goBack()
+        }
+      />
+    </EmptyState>
   );
 }
 

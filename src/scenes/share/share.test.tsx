@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {createRound, selectRound} from 'data/redux/rounds';
+import {createRound, removeRound, selectRound} from 'data/redux/rounds';
 import {
   buildRoundSetup,
   buildSnapshot,
@@ -9,7 +9,7 @@ import {
   ROUND_ID,
   SAM,
 } from 'test/factories';
-import {failWithNetworkError} from 'test/fakeApi';
+import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
 import {renderScene} from 'test/renderScene';
 import {pressButton} from 'test/roundScene';
 import {pressControl} from 'test/setupForm';
@@ -20,19 +20,34 @@ const MEMBERS = (['host', 'player', 'viewer'] as const).map(role => ({
   id: role,
 }));
 
-/** Renders the host's Share screen, and waits for its list of members. */
-async function renderShare() {
-  const scene = await renderScene(
+function renderHostShare(answerMembers: () => unknown) {
+  return renderScene(
     'Share',
     {roundId: ROUND_ID},
     {
       rounds: [buildSnapshot()],
       prepare: ({fakeApi}) =>
-        fakeApi.on('GET /rounds/:id/members', () => ({members: MEMBERS})),
+        fakeApi.on('GET /rounds/:id/members', answerMembers),
     },
   );
+}
+
+/** Renders the host's Share screen, and waits for its list of members. */
+async function renderShare() {
+  const scene = await renderHostShare(() => ({members: MEMBERS}));
   await screen.findByText('Riley');
   return scene;
+}
+
+/** Opens Share for a new round, whose creation the server answers with `answerCreate`. */
+async function shareNewRound(answerCreate: () => unknown) {
+  const {dispatch, navigation, fakeApi} = await renderScene('Home');
+  fakeApi.on('POST /rounds', answerCreate);
+  await act(async () =>
+    navigation.navigate('Share', {
+      roundId: dispatch(createRound(buildRoundSetup())),
+    }),
+  );
 }
 
 it('copies the link and shows the code', async () => {
@@ -64,16 +79,31 @@ it('says so when the share sheet fails', async () => {
 });
 
 it('says that the code of an unsynced round needs a connection', async () => {
-  const {dispatch, navigation, fakeApi} = await renderScene('Home');
-  fakeApi.on('POST /rounds', failWithNetworkError);
-
-  await act(async () =>
-    navigation.navigate('Share', {
-      roundId: dispatch(createRound(buildRoundSetup())),
-    }),
-  );
+  await shareNewRound(failWithNetworkError);
 
   expect(await screen.findByText('The code needs a connection')).toBeVisible();
+});
+
+it('waits for the code while the round is being created', async () => {
+  await shareNewRound(() => new Promise(() => {}));
+
+  expect(await screen.findByText('Getting the round’s code')).toBeVisible();
+});
+
+it('says that a round which the server refused is not shared', async () => {
+  await shareNewRound(() => buildErrorResponse(422, 'invalid_request'));
+
+  expect(await screen.findByText('This round isn’t shared')).toBeVisible();
+});
+
+it('leads Home when the round is deleted', async () => {
+  const {dispatch, navigation} = await renderShare();
+  await act(async () => dispatch(removeRound(ROUND_ID)));
+  await screen.findByText('Round not found');
+
+  await pressButton('Back to Home');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Home');
 });
 
 it('lets the host limit the code to viewers', async () => {
@@ -89,6 +119,33 @@ it('lists the players and viewers who have joined', async () => {
 
   expect(await screen.findByText('Playing as Sam')).toBeVisible();
   expect(screen.getByText('Riley')).toBeVisible();
+});
+
+it('loads the members on a retry after a failure', async () => {
+  const {fakeApi} = await renderHostShare(() =>
+    buildErrorResponse(403, 'host_only'),
+  );
+  await screen.findByText('Only the host can do that.');
+  fakeApi.on('GET /rounds/:id/members', () => ({members: MEMBERS}));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Riley')).toBeVisible();
+});
+
+it('shows the ninth member after "Show all"', async () => {
+  const members = Array.from({length: 9}, (_, index) => ({
+    ...buildSnapshot({role: 'viewer'}).membership,
+    id: String(index),
+    displayName: `Viewer ${index + 1}`,
+  }));
+  await renderHostShare(() => ({members}));
+  await screen.findByText('Viewer 8');
+  expect(screen.queryByText('Viewer 9')).toBeNull();
+
+  await pressButton('Show all 9');
+
+  expect(screen.getByText('Viewer 9')).toBeVisible();
 });
 
 it('releases a claimed player after asking', async () => {
