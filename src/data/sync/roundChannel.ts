@@ -13,7 +13,7 @@ import {selectIsOffline} from 'data/redux/statusSlice';
 import type {AppStore} from 'data/redux/store';
 
 import type {Backoff} from './backoff';
-import {isNextWrite} from './snapshot';
+import {advanceContentRevision} from './snapshot';
 import {
   type CreateWebSocket,
   getSocketUrl,
@@ -88,11 +88,7 @@ function openRoundChannel(
 
   function handleEvent(event: RoundEvent) {
     latestRevision = Math.max(latestRevision, event.revision);
-    const hidesContent =
-      event.type === 'state' && event.reason === 'content_removed';
-    if (isNextWrite(contentRevision, event) && !hidesContent) {
-      contentRevision = event.revision;
-    }
+    contentRevision = advanceContentRevision(contentRevision, event);
     store.dispatch(roundActions.eventReceived({roundId, event}));
     if (event.type === 'state' || event.type === 'viewers') {
       void queryClient.invalidateQueries({

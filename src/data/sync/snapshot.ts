@@ -68,6 +68,18 @@ export function isNextWrite(revision: number, event: RoundEvent): boolean {
   );
 }
 
+/** Returns the revision up to which chat and Moments are complete once `event` is applied. */
+export function advanceContentRevision(
+  revision: number,
+  event: RoundEvent,
+): number {
+  const hidesContent =
+    event.type === 'state' && event.reason === 'content_removed';
+  return isNextWrite(revision, event) && !hidesContent
+    ? event.revision
+    : revision;
+}
+
 /**
  * Applies a socket event. The revision advances only when the result is
  * complete, so refetch whenever it is still below `event.revision`.

@@ -8,7 +8,7 @@ import {findScore} from 'data/sync/snapshot';
 
 import {useAppSelector} from '../hooks';
 import {getMembersQueryKey, getRoundQueryKey} from './requests';
-import {selectMatchResult, selectRound, selectRoundRecord} from './selectors';
+import {selectRound, selectRoundRecord} from './selectors';
 
 /** Returns a round, loading a past one from storage. See `selectRoundAvailability`. */
 export function useRound(roundId: string | undefined) {
@@ -20,10 +20,6 @@ export function useRound(roundId: string | undefined) {
   return useAppSelector(state =>
     roundId ? selectRound(state, roundId) : undefined,
   );
-}
-
-export function useMatchResult(roundId: string) {
-  return useAppSelector(state => selectMatchResult(state, roundId));
 }
 
 /** Keeps a round live while the caller is mounted. Callers share one socket. */

@@ -9,6 +9,7 @@ import type {EarlyEnd, ManualPress, Score} from 'domain/nassau';
 
 import {chatActions} from '../chat/slice';
 import {selectServerTimeMs} from '../clockSlice';
+import {momentUploadActions} from '../momentUploadsSlice';
 import type {AppThunk} from '../store';
 import {loadRound, removeRound} from './archive';
 import {getEngineInput} from './record';
@@ -141,6 +142,7 @@ export function shareAsNewRound(roundId: string): AppThunk<string> {
     for (const message of getState().chat.threads[roundId]?.outgoing ?? []) {
       dispatch(chatActions.messageQueued({roundId: newRoundId, message}));
     }
+    dispatch(momentUploadActions.uploadsMoved({roundId, newRoundId}));
     dispatch(removeRound(roundId));
     return newRoundId;
   };
