@@ -1,6 +1,7 @@
 """The production entry point of the API: `python -m twodown.main`. It runs one process."""
 
 import argparse
+import gc
 import os
 from urllib.parse import urlsplit
 
@@ -52,6 +53,9 @@ def serve_app(app: FastAPI) -> None:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     arguments = parser.parse_args()
+    # A full collection walks every socket's objects and stalls the event loop, so make it rare.
+    gc.freeze()
+    gc.set_threshold(20_000)
     uvicorn.run(
         app,
         host=arguments.host,

@@ -2,6 +2,7 @@ import secrets
 import time
 
 import structlog
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from twodown.database import is_database_unavailable
@@ -30,12 +31,11 @@ class RequestMiddleware:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [
-                    *message["headers"],
-                    (b"x-request-id", request_id.encode()),
-                    (b"x-server-time", b"%d" % (time.time_ns() // 1_000_000)),
-                    (b"x-content-type-options", b"nosniff"),
-                ]
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Request-Id", request_id)
+                headers.append("X-Server-Time", str(time.time_ns() // 1_000_000))
+                headers.append("X-Content-Type-Options", "nosniff")
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         async def send_in_error_shape(message: Message) -> None:

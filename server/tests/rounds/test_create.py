@@ -147,3 +147,9 @@ async def test_repeated_create_does_not_revive_a_deleted_round(host, golf_round)
     response = await host.post("/rounds", json=build_round(id=golf_round["id"]))
 
     assert read_error(response) == (404, "round_deleted")
+
+
+async def test_snapshot_is_not_cached(host, golf_round):
+    response = await host.get(f"/rounds/{golf_round['code']}")
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -180,3 +180,12 @@ async def test_repeat_of_an_accepted_score_succeeds_after_the_finish(host, playe
 
     assert response.status_code == 200
     assert (await get_round(host, golf_round))["lateScores"] == []
+
+
+async def test_snapshot_lists_at_most_72_late_scores(host, player, golf_round):
+    await finish_round(host, golf_round)
+
+    for _ in range(3):
+        await put_scores(player, golf_round, *build_card(golf_round))
+
+    assert len((await get_round(host, golf_round))["lateScores"]) == 72

@@ -39,13 +39,15 @@ class Hub:
         self._channels: dict[str, Channel] = {}
         self._changed_channels: dict[str, Channel] = {}
         self._subscribed = asyncio.Event()
+        self._is_running = False
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
         """Relay events and send heartbeats and viewer counts for the length of the block."""
         settings = self._settings
+        self._is_running = True
         tasks = [
-            asyncio.create_task(repeat_call(call, interval_seconds))
+            asyncio.create_task(self._repeat_call(call, interval_seconds))
             for call, interval_seconds in (
                 (self._relay_events, RESUBSCRIBE_DELAY_SECONDS),
                 (self._send_heartbeats, settings.heartbeat_interval_seconds),
@@ -57,6 +59,8 @@ class Hub:
         try:
             yield
         finally:
+            # On Python 3.11, wait_for in the Redis client can swallow a cancellation.
+            self._is_running = False
             for task in tasks:
                 task.cancel()
             await asyncio.gather(*tasks, return_exceptions=True)
@@ -101,13 +105,23 @@ class Hub:
         channel = self._channels.get(code)
         return sum(subscriber.is_viewer for subscriber in channel.subscribers) if channel else 0
 
+    async def _repeat_call(
+        self, call: Callable[[], Awaitable[None]], interval_seconds: float
+    ) -> None:
+        while self._is_running:
+            try:
+                await call()
+            except Exception:
+                logger.exception("hub_task_failed", task=call.__name__)
+            await asyncio.sleep(interval_seconds)
+
     async def _relay_events(self) -> None:
         """Deliver every process's events until the Redis connection fails."""
         with suppress(RedisError, OSError):
             async with self._redis.client.pubsub() as pubsub:
                 await pubsub.subscribe(self._topic)
                 try:
-                    while True:
+                    while self._is_running:
                         message = await pubsub.get_message(
                             timeout=self._settings.heartbeat_interval_seconds
                         )
@@ -163,12 +177,3 @@ def build_heartbeat(revision: int | None) -> str | CloseCode:
     if revision is None:
         return CloseCode.NOT_FOUND
     return HeartbeatEvent(revision=revision).model_dump_json()
-
-
-async def repeat_call(call: Callable[[], Awaitable[None]], interval_seconds: float) -> None:
-    while True:
-        try:
-            await call()
-        except Exception:
-            logger.exception("hub_task_failed", task=call.__name__)
-        await asyncio.sleep(interval_seconds)

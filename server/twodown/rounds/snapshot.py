@@ -27,6 +27,9 @@ SELECT_TERM_CHANGES = (
     .order_by(TermChange.revision.desc(), TermChange.position.desc())
     .limit(MAX_TERM_CHANGE_COUNT)
 )
+SELECT_LATE_SCORES = (
+    build_score_query(LateScore).order_by(LateScore.updated_at.desc()).limit(schemas.MAX_CELL_COUNT)
+)
 SELECT_SETTLEMENT = select(
     *(getattr(Settlement, name) for name in schemas.Settlement.model_fields)
 ).where(Settlement.round_id == bindparam("round_id"))
@@ -45,7 +48,7 @@ SELECT_CHILDREN = select(
     aggregate_rows("manual_presses", SELECT_MANUAL_PRESSES),
     aggregate_rows("term_changes", SELECT_TERM_CHANGES),
     aggregate_rows("settlements", SELECT_SETTLEMENT),
-    aggregate_rows("late_scores", build_score_query(LateScore).order_by(LateScore.updated_at)),
+    aggregate_rows("late_scores", SELECT_LATE_SCORES),
 )
 
 
@@ -64,7 +67,7 @@ async def build_snapshot(
         manual_presses=children.manual_presses,
         term_changes=children.term_changes[::-1],
         settlement=next(iter(children.settlements), None) if golf_round.finished_at else None,
-        late_scores=children.late_scores if role == "host" else [],
+        late_scores=children.late_scores[::-1] if role == "host" else [],
         viewer_count=await context.hub.get_viewer_count(golf_round.code),
         live=await live_hooks.find_summary(context, golf_round),
         duel=await duel_hooks.find_summary(context, golf_round) if is_duel_shown else None,
