@@ -10,6 +10,7 @@ VIDEO_ENCODER_ARGUMENTS = {
         *("-x265-params", "log-level=none", "-tag:v", "hvc1"),
     ],
     "mpeg4": ["-c:v", "mpeg4"],
+    "mpeg2": ["-c:v", "mpeg2video"],
 }
 AUDIO_ENCODERS = {"aac": "aac", "opus": "libopus"}
 SDR_ARGUMENTS = ["-pix_fmt", "yuv420p"]

@@ -52,6 +52,10 @@ def test_portrait_hevc_mov_becomes_portrait_h264(tmp_path, convert):
     assert (info.video_codec, info.width, info.height) == ("h264", 180, 320)
 
 
+def test_mpeg4_from_the_android_trimmer_becomes_h264(tmp_path, convert):
+    assert convert(create_clip(tmp_path / "clip.mp4", video_codec="mpeg4")).video_codec == "h264"
+
+
 def test_hdr_becomes_8_bit_sdr(tmp_path, convert):
     info = convert(create_clip(tmp_path / "clip.mov", video_codec="hevc", is_hdr=True))
 

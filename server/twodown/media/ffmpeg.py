@@ -17,7 +17,8 @@ PROBE_TIMEOUT_SECONDS = 10
 INPUT_RESTRICTIONS = (
     *("-protocol_whitelist", "file"),
     *("-format_whitelist", "mov"),
-    *("-codec_whitelist", "h264,hevc,aac,opus"),
+    # Android's trimmer falls back to mpeg4 when the hardware encoders fail.
+    *("-codec_whitelist", "h264,hevc,mpeg4,aac,opus"),
     *("-f", "mov"),
     *("-enable_drefs", "0"),
     *("-max_pixels", str(MAX_PIXELS)),
