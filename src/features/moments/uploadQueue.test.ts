@@ -1,6 +1,6 @@
 import {momentUploadActions} from 'data/redux/momentUploadsSlice';
 import {dataErased} from 'data/redux/persistence';
-import {roundRemoved, setScore} from 'data/redux/rounds';
+import {roundRemoved, setScore, shareAsNewRound} from 'data/redux/rounds';
 import {ALEX, buildUuid, ROUND_ID} from 'test/factories';
 import {buildErrorResponse} from 'test/fakeApi';
 import {createMemoryStorage} from 'test/memoryStorage';
@@ -246,4 +246,19 @@ it.each([
 
   expect(phone.files.uploads[0]?.signal?.aborted).toBe(true);
   expect(phone.files.durableFiles.size).toBe(0);
+});
+
+it('queues a refused clip for the new round when its round is shared again', async () => {
+  const phone = await startPhone();
+  phone.files.handleUpload = async () =>
+    buildRefusalResponse(404, 'round_not_found');
+  await phone.postClip();
+
+  const newRoundId = phone.dispatch(shareAsNewRound(ROUND_ID));
+  await advanceTime(0);
+
+  expect(phone.getUploads()).toMatchObject([
+    {roundId: newRoundId, stage: 'queued'},
+  ]);
+  expect(phone.files.durableFiles.size).toBe(1);
 });
