@@ -1,7 +1,9 @@
+import {createEmitter} from 'utils/createEmitter';
+
 import {readSetting, writeSetting} from './storage';
 
 const blockedAuthorIds = new Set(readSetting('blockedAuthorIds')?.split(','));
-const listeners: (() => void)[] = [];
+const changes = createEmitter<void>();
 
 export function isAuthorBlocked(authorId: string): boolean {
   return blockedAuthorIds.has(authorId);
@@ -14,9 +16,7 @@ export function setAuthorBlocked(authorId: string, isBlocked: boolean): void {
     blockedAuthorIds.delete(authorId);
   }
   writeSetting('blockedAuthorIds', [...blockedAuthorIds].join(','));
-  listeners.forEach(listener => listener());
+  changes.emit();
 }
 
-export function subscribeToBlockedAuthors(listener: () => void): void {
-  listeners.push(listener);
-}
+export const subscribeToBlockedAuthors = changes.subscribe;

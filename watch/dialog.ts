@@ -6,6 +6,13 @@ const TOAST_DURATION_MS = 4000;
 
 type Action = {label: string; onSelect: () => void};
 
+/** Shows `dialog` as a modal, and removes it from the page once it closes. */
+export function openDialog(dialog: HTMLDialogElement): void {
+  dialog.addEventListener('close', () => dialog.remove());
+  document.body.append(dialog);
+  dialog.showModal();
+}
+
 /** Opens a modal list of actions, with Cancel. */
 export function showActions(
   title: string,
@@ -25,9 +32,7 @@ export function showActions(
     ),
     createButton(commonStrings.cancel, 'button', () => dialog.close()),
   );
-  dialog.addEventListener('close', () => dialog.remove());
-  document.body.append(dialog);
-  dialog.showModal();
+  openDialog(dialog);
 }
 
 export function showToast(message: string): void {

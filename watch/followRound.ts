@@ -1,7 +1,11 @@
 import {hasErrorCode} from 'data/api/ApiError';
 import {unwrapResponse} from 'data/api/client';
 import type {RoundEvent, RoundSnapshot} from 'data/api/types';
-import {applyEvent, isNextWrite, mergeSnapshot} from 'data/sync/snapshot';
+import {
+  advanceContentRevision,
+  applyEvent,
+  mergeSnapshot,
+} from 'data/sync/snapshot';
 import {getSocketUrl, openSocket, type SocketStatus} from 'data/sync/socket';
 
 import {publicClient} from './api';
@@ -62,11 +66,7 @@ export function followRound(
   }
 
   function handleEvent(event: RoundEvent) {
-    const hidesContent =
-      event.type === 'state' && event.reason === 'content_removed';
-    if (isNextWrite(contentRevision, event) && !hidesContent) {
-      contentRevision = event.revision;
-    }
+    contentRevision = advanceContentRevision(contentRevision, event);
     setRound(applyEvent(round, event));
     listeners.onEvent(event);
     if (Math.min(round.revision, contentRevision) < event.revision) {

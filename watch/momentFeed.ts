@@ -2,12 +2,13 @@ import {unwrapResponse} from 'data/api/client';
 import type {Schemas} from 'data/api/types';
 
 import {publicClient} from './api';
+import type {LoadStatus} from './feed';
 
 type Moment = Schemas['Moment'];
 
 /** A round's Moments: the fetched pages, with the socket's events on top. */
 export class MomentFeed {
-  loadStatus: 'loading' | 'loaded' | 'failed' = 'loading';
+  loadStatus: LoadStatus = 'loading';
   private fetchedMoments: Moment[] = [];
   private nextBefore: number | null = null;
   private events: Schemas['MomentEvent'][] = [];

@@ -10,7 +10,7 @@ import {formatDuration} from 'utils/duration';
 
 import {reportContent} from './api';
 import {setAuthorBlocked} from './blockedAuthors';
-import {showActions} from './dialog';
+import {openDialog, showActions} from './dialog';
 import {
   createButton,
   createElement,
@@ -133,8 +133,6 @@ export function openMomentPlayer(moment: Moment): HTMLDialogElement {
     video,
     moment.caption && createElement('p', 'moment-caption', moment.caption),
   );
-  dialog.addEventListener('close', () => dialog.remove());
-  document.body.append(dialog);
-  dialog.showModal();
+  openDialog(dialog);
   return dialog;
 }

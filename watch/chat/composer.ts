@@ -1,8 +1,13 @@
 import {SendHorizontal} from 'lucide';
 
-import {getNameError, getTextError} from 'features/chat/draft';
+import {
+  getNameError,
+  getTextError,
+  normalizeMessage,
+} from 'features/chat/draft';
 import {chat as chatStrings} from 'i18n/en/chat';
 import {interpolate} from 'i18n/interpolate';
+import {normalizeName} from 'utils/names';
 
 import {createButton, createElement, createIcon} from '../dom';
 import {readSetting, writeSetting} from '../storage';
@@ -50,8 +55,8 @@ export function createComposer(
 
   function submitMessage(event: Event) {
     event.preventDefault();
-    const authorName = nameInput.value.trim();
-    const text = textInput.value.trim();
+    const authorName = normalizeName(nameInput.value);
+    const text = normalizeMessage(textInput.value);
     const errorText = getNameError(authorName) ?? getTextError(text);
     error.textContent = errorText ?? '';
     if (!errorText && text) {

@@ -5,6 +5,7 @@ import {getErrorText} from 'data/api/errorText';
 import type {ChatMessage, RoundSnapshot} from 'data/api/types';
 
 import {memberClient, publicClient} from '../api';
+import type {LoadStatus} from '../feed';
 import {readSetting, writeSetting} from '../storage';
 
 export type OutgoingMessage = {
@@ -17,7 +18,7 @@ export type OutgoingMessage = {
 
 /** A round's messages as this page knows them. Calls `onChange` after each change. */
 export class ChatThread {
-  loadStatus: 'loading' | 'loaded' | 'failed' = 'loading';
+  loadStatus: LoadStatus = 'loading';
   /** Oldest first. */
   outgoing: OutgoingMessage[] = [];
   nextBefore: number | null = null;

@@ -60,7 +60,7 @@ export function mergeSnapshot<Snapshot extends SyncedFields>(
 }
 
 /** Whether `event` is the one write that follows `revision`. */
-export function isNextWrite(revision: number, event: RoundEvent): boolean {
+function isNextWrite(revision: number, event: RoundEvent): boolean {
   return (
     event.type !== 'heartbeat' &&
     event.type !== 'viewers' &&
