@@ -18,7 +18,10 @@ export type RootStackParamList = {
   Home: undefined;
   Settings: undefined;
   HowItWorks: undefined;
-  NewRound: {rematchRoundId?: string; duel?: DuelCourse} | undefined;
+  /** With `returnTo` or `duel`, Start leads back to the duel's set-up. */
+  NewRound:
+    | {rematchRoundId?: string; duel?: DuelCourse; returnTo?: 'DuelCreate'}
+    | undefined;
   EditRound: RoundParams;
   Round: RoundParams & {
     tab?: 'chat' | 'moments' | 'stream' | 'duel';

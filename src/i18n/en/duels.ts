@@ -57,7 +57,7 @@ export const duels = {
     notSynced: 'Waiting for this round to sync.',
     noRoundTitle: 'Start a round first',
     noRoundMessage:
-      'A duel runs on the scores of a round that you host. Start one, then come back.',
+      'A duel runs on the scores of a round that you host. Start one, then set the duel’s terms.',
     allInDuelsMessage:
       'Every round that you host is already in a duel, and a round takes one.',
     startRound: 'Start Round',

@@ -5,6 +5,8 @@ import {buildDuelRound} from 'test/duels';
 import {buildSnapshot, CASEY, FOUR_BALL, JORDAN} from 'test/factories';
 import {failWithNetworkError} from 'test/fakeApi';
 import {renderScene} from 'test/renderScene';
+import {pressButton} from 'test/roundScene';
+import {fillSingles, openMatchRules} from 'test/setupForm';
 
 async function renderCreate(round: RoundSnapshot = buildSnapshot()) {
   const app = await renderScene('DuelCreate', undefined, {rounds: [round]});
@@ -87,4 +89,15 @@ it('does not offer a round that is in a duel', async () => {
   await renderCreate(buildDuelRound());
 
   expect(screen.getByText(/already in a duel/)).toBeVisible();
+});
+
+it('returns to the form with the round that was started for it', async () => {
+  await renderScene('DuelCreate');
+  await pressButton('Start Round');
+  await fillSingles();
+  await openMatchRules();
+
+  await pressButton('Start');
+
+  expect(await screen.findByRole('radio', {name: /Cedar Ridge/})).toBeChecked();
 });

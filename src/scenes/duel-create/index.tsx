@@ -22,7 +22,9 @@ export function DuelCreateScene({navigation, route}: SceneProps<'DuelCreate'>) {
         <Button
           label={translate('duels.lineup.startRound')}
           icon={Flag}
-          onPress={() => navigation.replace('NewRound')}
+          onPress={() =>
+            navigation.navigate('NewRound', {returnTo: 'DuelCreate'})
+          }
         />
       }>
       <EmptyState

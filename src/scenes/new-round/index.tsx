@@ -4,25 +4,26 @@ import {FormProvider} from 'react-hook-form';
 import {DiscardGuard} from 'components/DiscardGuard';
 import {LoadingState} from 'components/LoadingState';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectRoundAvailability, useRound, type Round} from 'data/redux/rounds';
+import {selectRoundAvailability, useRound} from 'data/redux/rounds';
 import {translate} from 'i18n';
 import {MatchRulesStep} from 'scenes/match-rules';
-import type {DuelCourse, SceneProps} from 'scenes/routes';
+import type {SceneProps} from 'scenes/routes';
 
 import {DetailsStep} from './DetailsStep';
-import {useNewRoundViewModel} from './useNewRoundViewModel';
+import {
+  useNewRoundViewModel,
+  type NewRoundOptions,
+} from './useNewRoundViewModel';
 
 const Steps = createNativeStackNavigator<{
   Details: undefined;
   MatchRules: undefined;
 }>();
 
-type Props = {rematchRound?: Round; duel?: DuelCourse};
-
 /** Both steps share one form, so going back and forth loses nothing. */
-function NewRoundSteps({rematchRound, duel}: Props) {
+function NewRoundSteps(props: NewRoundOptions) {
   const {form, note, hasUnsavedInput, isStarting, startRound} =
-    useNewRoundViewModel(rematchRound, duel);
+    useNewRoundViewModel(props);
   return (
     <FormProvider {...form}>
       <Steps.Navigator screenOptions={{headerShown: false}}>
@@ -49,7 +50,7 @@ function NewRoundSteps({rematchRound, duel}: Props) {
 }
 
 export function NewRoundScene({route}: SceneProps<'NewRound'>) {
-  const {rematchRoundId, duel} = route.params ?? {};
+  const {rematchRoundId, duel, returnTo} = route.params ?? {};
   const rematchRound = useRound(rematchRoundId);
   const isLoading = useAppSelector(
     state =>
@@ -59,6 +60,10 @@ export function NewRoundScene({route}: SceneProps<'NewRound'>) {
   return isLoading ? (
     <LoadingState />
   ) : (
-    <NewRoundSteps rematchRound={rematchRound} duel={duel} />
+    <NewRoundSteps
+      rematchRound={rematchRound}
+      duel={duel}
+      returnTo={returnTo}
+    />
   );
 }

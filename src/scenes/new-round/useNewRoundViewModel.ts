@@ -17,6 +17,12 @@ import {
 import {translate} from 'i18n';
 import type {DuelCourse} from 'scenes/routes';
 
+export type NewRoundOptions = {
+  rematchRound?: Round;
+  duel?: DuelCourse;
+  returnTo?: 'DuelCreate';
+};
+
 function getStartingPoint(
   rematchRound?: Round,
   duel?: DuelCourse,
@@ -43,7 +49,11 @@ function getStartingPoint(
   return {values: createDefaultValues()};
 }
 
-export function useNewRoundViewModel(rematchRound?: Round, duel?: DuelCourse) {
+export function useNewRoundViewModel({
+  rematchRound,
+  duel,
+  returnTo,
+}: NewRoundOptions) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const displayName = useAppSelector(selectDisplayName);
@@ -61,12 +71,14 @@ export function useNewRoundViewModel(rematchRound?: Round, duel?: DuelCourse) {
       navigation.dispatch(
         StackActions.popTo('DuelJoin', {code: duel.code, roundId}),
       );
+    } else if (returnTo) {
+      navigation.dispatch(StackActions.popTo(returnTo, {roundId}));
     } else {
       navigation.reset({
         routes: [{name: 'Home'}, {name: 'Round', params: {roundId}}],
       });
     }
-  }, [navigation, roundId, duel]);
+  }, [navigation, roundId, duel, returnTo]);
 
   const startRound = form.handleSubmit(setup => {
     const hostPlayer = setup.players.find(({name}) =>
