@@ -93,6 +93,15 @@ test('a phone with no round', async ({openPhone}) => {
   await captureText(page, 'You’re challenged', 'duel-join-no-round');
 });
 
+test('the creator opens its own link', async ({openPhone}) => {
+  const group = await hostGroupA();
+  const duel = await group.createDuel();
+  const page = await openPhone();
+  await openDuelAs(page, group);
+  await page.goto(`/d/${duel.code}`);
+  await captureText(page, 'Your group’s challenge', 'duel-join-own');
+});
+
 test('creating', async ({openPhone}) => {
   const page = await openPhone();
   await openDuelAs(page, await hostGroupA());

@@ -2,8 +2,10 @@ import type {Locator} from '@playwright/test';
 
 import {COURSES} from 'test/nassau';
 
+import {hostRound} from '../support/api';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {openRoundAs} from '../support/openRoundAs';
 import {
   fillNewRound,
   getButton,
@@ -104,6 +106,17 @@ test('saved courses and players', async ({openPhone}) => {
   await getButton(page, 'Settings').click();
   await page.getByRole('button', {name: 'Saved players'}).click();
   await captureScreen(page, 'settings-saved-players');
+});
+
+test('Edit Round after the finish', async ({openPhone}) => {
+  const page = await openPhone();
+  const {host, round} = await hostRound();
+  await openRoundAs(page, host, round);
+  await getButton(page, 'Round menu').click();
+  await page.getByRole('button', {name: 'Edit round'}).click();
+  await host.finishRound(round, 'void');
+  await expect(page.getByText('This round can’t be edited')).toBeVisible();
+  await captureScreen(page, 'edit-round-unavailable');
 });
 
 test('Settings', async ({openPhone}) => {

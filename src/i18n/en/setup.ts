@@ -113,6 +113,7 @@ export const setup = {
     unavailableTitle: 'This round can’t be edited',
     unavailableMessage:
       'Only the scorekeeper can edit a round, and only while it is in play.',
+    leave: 'Back to the round',
   },
   errors: {
     courseName: 'Enter the course’s name.',

@@ -32,7 +32,6 @@ export function DuelCard({view, match}: {view: DuelView; match: Match}) {
         }
         nine={nine}
         highlightedHole={match.isFinished ? null : (nextHole ?? null)}
-        isCompact={false}
         onToggleNine={() => setPickedNine(nine === 'front' ? 'back' : 'front')}
       />
       <Button

@@ -59,7 +59,7 @@ function EditRoundForm({round}: {round: Round}) {
   );
 }
 
-export function EditRoundScene({route}: SceneProps<'EditRound'>) {
+export function EditRoundScene({route, navigation}: SceneProps<'EditRound'>) {
   const round = useRound(route.params.roundId);
   if (round?.role === 'host' && round.status === 'active') {
     return <EditRoundForm round={round} />;
@@ -69,8 +69,12 @@ export function EditRoundScene({route}: SceneProps<'EditRound'>) {
       <EmptyState
         icon={Lock}
         title={translate('setup.edit.unavailableTitle')}
-        message={translate('setup.edit.unavailableMessage')}
-      />
+        message={translate('setup.edit.unavailableMessage')}>
+        <Button
+          label={translate('setup.edit.leave')}
+          onPress={() => navigation.goBack()}
+        />
+      </EmptyState>
     </Screen>
   );
 }
