@@ -32,7 +32,12 @@ export function PlayerChoiceSheet({
   onClose,
 }: Props) {
   const matchingPlayer = findMatchingPlayer(round.players, displayName);
+  const ownPlayer = round.players.find(
+    ({id}) => id === round.membership?.playerId,
+  );
   const [selectedPlayer, setSelectedPlayer] = useState(matchingPlayer);
+  const isTaken = (player: RoundPlayer) =>
+    player.isClaimed && player !== ownPlayer;
   const title = matchingPlayer
     ? translate('join.choice.matchTitle', {name: matchingPlayer.name})
     : translate('join.choice.title');
@@ -42,7 +47,7 @@ export function PlayerChoiceSheet({
       key={player.id}
       title={player.name}
       subtitle={
-        player.isClaimed
+        isTaken(player)
           ? translate('join.choice.claimed')
           : translate('join.choice.player', {
               side: player.team,
@@ -51,7 +56,7 @@ export function PlayerChoiceSheet({
       }
       leading={<Avatar name={player.name} team={player.team} />}
       isSelected={player === selectedPlayer}
-      isDisabled={player.isClaimed}
+      isDisabled={isTaken(player)}
       onPress={() => setSelectedPlayer(player)}
     />
   );
@@ -78,13 +83,15 @@ export function PlayerChoiceSheet({
       }>
       <RadioGroup label={title}>
         {matchingPlayer && renderPlayer(matchingPlayer)}
-        <RadioOption
-          title={translate('join.choice.watch')}
-          subtitle={translate('join.choice.watchHint')}
-          leading={<IconTile icon={Eye} size={36} />}
-          isSelected={selectedPlayer === undefined}
-          onPress={() => setSelectedPlayer(undefined)}
-        />
+        {!ownPlayer && (
+          <RadioOption
+            title={translate('join.choice.watch')}
+            subtitle={translate('join.choice.watchHint')}
+            leading={<IconTile icon={Eye} size={36} />}
+            isSelected={selectedPlayer === undefined}
+            onPress={() => setSelectedPlayer(undefined)}
+          />
+        )}
         {round.players
           .filter(player => player !== matchingPlayer)
           .map(renderPlayer)}

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {selectDisplayName} from 'data/redux/preferencesSlice';
-import {buildSnapshot, ROUND_CODE, SAM} from 'test/factories';
+import {buildSnapshot, CASEY, FOUR_BALL, ROUND_CODE, SAM} from 'test/factories';
 import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
 import {renderScene} from 'test/renderScene';
 import {pressButton} from 'test/roundScene';
@@ -72,6 +72,20 @@ it('does not offer a claimed player', async () => {
   await submitForm(ROUND_CODE, 'Alex');
 
   expect(await screen.findByRole('radio', {name: /Alex/})).toBeDisabled();
+});
+
+it('lets a player who picked the wrong name switch to their own', async () => {
+  const {fakeApi} = await renderJoin();
+  fakeApi.on(`GET /rounds/${ROUND_CODE}`, () =>
+    buildSnapshot({...FOUR_BALL, role: 'player'}),
+  );
+  await submitForm(ROUND_CODE, 'Casey');
+
+  await pressButton('Join as Casey');
+
+  expect(fakeApi.requests).toContainEqual(
+    expect.objectContaining({body: {displayName: 'Casey', playerId: CASEY.id}}),
+  );
 });
 
 it('joins as a viewer without a choice when the code is watch only', async () => {

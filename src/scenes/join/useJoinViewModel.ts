@@ -20,18 +20,23 @@ import {translate} from 'i18n';
 import {getRoundRoute} from 'scenes/getRoundRoute';
 import {toTextFieldProps} from 'utils/forms';
 
+import {findMatchingPlayer} from './findMatchingPlayer';
+
 const joinSchema = z.object({code: codeSchema, displayName: personNameSchema});
 
 /** A round that was found, and the name to join it under. */
 export type Candidate = {round: RoundSnapshot; displayName: string};
 
 /** Whether the joiner must say which player they are, if any. */
-function hasPlayerChoice(round: RoundSnapshot): boolean {
-  return (
-    round.joinRole === 'player' &&
-    (round.membership?.role ?? 'viewer') === 'viewer' &&
-    round.players.some(player => !player.isClaimed)
-  );
+function hasPlayerChoice({round, displayName}: Candidate): boolean {
+  const role = round.membership?.role ?? 'viewer';
+  if (round.joinRole === 'viewer' || role === 'host') {
+    return false;
+  }
+  // A player who picked the wrong name corrects it by joining under the right one.
+  return role === 'player'
+    ? findMatchingPlayer(round.players, displayName) !== undefined
+    : round.players.some(player => !player.isClaimed);
 }
 
 export function useJoinViewModel(initialCode = '') {
@@ -73,7 +78,7 @@ export function useJoinViewModel(initialCode = '') {
   const lookup = useMutation({
     async mutationFn({code: {code}, displayName}: z.output<typeof joinSchema>) {
       const round = await findRound(code);
-      if (round && hasPlayerChoice(round)) {
+      if (round && hasPlayerChoice({round, displayName})) {
         setCandidate({round, displayName});
       } else if (round) {
         await enterRound({round, displayName});
