@@ -5,6 +5,8 @@ export const duels = {
   terms: '%{format} · %{stake} Nassau',
   deleteWarning: 'Its duel becomes void, unless it has already been settled.',
   endEarlyWarning: 'The duel’s unfinished bets are void, whichever you choose.',
+  editNote:
+    'Changes apply to your own match. The duel keeps the handicaps and terms it was linked with.',
   needsConnection: 'Duels need a connection to create or join.',
 
   intro: {
@@ -82,7 +84,7 @@ export const duels = {
     lineup: 'You field %{names}. Joining is final.',
     changeCode: 'Change code',
     fullMessage:
-      'Two groups are already playing this duel. Create one of your own and send them the code.',
+      'Two groups have already joined this duel. Create one of your own and send them the code.',
     joinedTitle: 'You’re in this duel',
     joinedMessage: 'Your group is already linked to it.',
     show: 'Show Duel',

@@ -2,7 +2,9 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {selectRound} from 'data/redux/rounds';
 import {buildFinish} from 'test/buildFinish';
+import {buildDuel, buildDuelRound} from 'test/duels';
 import {ALEX, buildSnapshot, ROUND_ID, SAM} from 'test/factories';
+import {createFakeApi} from 'test/fakeApi';
 import {renderScene} from 'test/renderScene';
 import {pressButton} from 'test/roundScene';
 import {fillFields, pressControl} from 'test/setupForm';
@@ -72,6 +74,19 @@ it('locks the starting hole once there is a manual press', async () => {
 
   expect(screen.getByText('Locked by a manual press')).toBeVisible();
   expect(screen.queryByRole('button', {name: /Starting hole/})).toBeNull();
+});
+
+it('says that a linked duel keeps its own terms', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.on('GET /duels/:code', () => buildDuel());
+
+  await renderScene(
+    'EditRound',
+    {roundId: ROUND_ID},
+    {rounds: [buildDuelRound()], fakeApi},
+  );
+
+  expect(await screen.findByText(/The duel keeps the handicaps/)).toBeVisible();
 });
 
 it('asks before discarding changes', async () => {

@@ -1,12 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Swords from 'lucide-react-native/icons/swords';
 import {FormProvider} from 'react-hook-form';
 
+import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {DiscardGuard} from 'components/DiscardGuard';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {useRound, type Round} from 'data/redux/rounds';
+import {useDuelView} from 'features/duels';
 import {
   CourseSection,
   PlayersSection,
@@ -22,6 +25,7 @@ import {useEditRoundViewModel} from './useEditRoundViewModel';
 function EditRoundForm({round}: {round: Round}) {
   const {form, hasUnsavedInput, submitForm, review, saveSetup, cancelReview} =
     useEditRoundViewModel(round);
+  const hasLinkedDuel = Boolean(useDuelView(round)?.match);
   return (
     <FormProvider {...form}>
       <Screen
@@ -38,6 +42,9 @@ function EditRoundForm({round}: {round: Round}) {
             onPress={submitForm}
           />
         }>
+        {hasLinkedDuel && (
+          <Banner icon={Swords} message={translate('duels.editNote')} />
+        )}
         <PlayersSection isRosterLocked />
         <CourseSection isStartingHoleLocked={round.manualPresses.length > 0} />
         <StakeSection />
