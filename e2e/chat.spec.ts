@@ -1,7 +1,8 @@
 import {hostRound} from './support/api';
-import {joinAsGuest, openTab, sendMessage} from './support/chat';
+import {joinAsGuest, sendMessage} from './support/chat';
 import {expect, test as base} from './support/fixtures';
 import {joinRound} from './support/joinRound';
+import {openTab} from './support/scoreHole';
 import {
   getButton,
   getField,

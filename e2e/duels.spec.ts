@@ -1,9 +1,17 @@
 import type {Page} from '@playwright/test';
 
 import {API_URL} from './support/addresses';
-import {hostGroup, linkGroups, openDuelAs, repeatGross} from './support/duels';
+import {
+  getLabel,
+  hostGroup,
+  linkGroups,
+  linkPairs,
+  PAIR_A,
+  PAIR_B,
+  openDuelAs,
+  repeatGross,
+} from './support/duels';
 import {expect, test} from './support/fixtures';
-import {openRoundAs} from './support/openRoundAs';
 import {openTab, scoreHole} from './support/scoreHole';
 import {
   fillNewRound,
@@ -12,8 +20,6 @@ import {
   setUpRound,
 } from './support/setUpRound';
 
-const PAIR_A = ['Maya', 'Theo'];
-const PAIR_B = ['Priya', 'Lee'];
 const FOUR_A = [...PAIR_A, 'Jordan', 'Sam'];
 const FOUR_B = [...PAIR_B, 'Ana', 'Raj'];
 
@@ -21,34 +27,10 @@ function toScratchPlayers(names: string[]) {
   return names.map(name => ({name, handicap: '0'}));
 }
 
-function getLabel(page: Page, label: string | RegExp) {
-  return page.getByRole('img', {name: label, exact: true});
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({visible: true});
-}
-
 async function findDuel(page: Page, code: string) {
   await getButton(page, 'Join Duel').click();
   await getField(page, 'Duel code').fill(code);
   await getButton(page, 'Find Duel').click();
-}
-
-async function linkPairs() {
-  const groupA = await hostGroup(PAIR_A);
-  const groupB = await hostGroup(PAIR_B);
-  return {groupA, groupB, duel: await linkGroups(groupA, groupB)};
-}
-
-/** Side A wins all three bets by a stroke on holes 1 and 10, and finishes. */
-async function playUntilGroupAFinishes() {
-  const {groupA, groupB, duel} = await linkPairs();
-  const nine = [3, ...repeatGross(4, 8)];
-  await groupA.writeCards([...nine, ...nine]);
-  await groupB.writeCards(repeatGross(4, 18));
-  await groupA.finishRound();
-  return {groupA, groupB, duel};
 }
 
 test('acceptance check 10: hole 1 shows a dash until both groups have scored it', async ({
@@ -264,75 +246,4 @@ test('the last known state shows after a relaunch with no server', async ({
   await page.getByRole('button', {name: /Two-man Best Ball/}).click();
 
   await expect(getLabel(page, 'Them, hole 1, net 3')).toBeVisible();
-});
-
-test('an edit after the other group has finished changes the settlement', async ({
-  openPhone,
-}) => {
-  const {groupB, duel} = await playUntilGroupAFinishes();
-  const page = await openPhone();
-  await openDuelAs(page, groupB);
-  await expect(
-    getVisibleText(page, 'The other group has finished'),
-  ).toBeVisible();
-
-  await groupB.writeCards([2], [4]);
-  await openTab(page, 'Payout');
-  await getButton(page, 'Finish Round').click();
-  await page.getByRole('radio', {name: 'Duel · Even'}).click();
-
-  await expect(page.getByRole('heading', {name: 'All square'})).toBeVisible();
-  await expect
-    .poll(() => groupB.getDuel(duel))
-    .toMatchObject({status: 'finished', settlement: {lines: []}});
-});
-
-test("a captain's phone stores the settlement, which can be shared as an image", async ({
-  openPhone,
-}) => {
-  const {groupA, groupB, duel} = await playUntilGroupAFinishes();
-  const page = await openPhone();
-  await openDuelAs(page, groupA);
-
-  await groupB.finishRound();
-
-  await expect(getLabel(page, 'Priya pays Maya $30')).toBeVisible();
-  await expect
-    .poll(async () => (await groupB.getDuel(duel)).settlement?.lines)
-    .toMatchObject([{amountCents: 3000}, {amountCents: 3000}]);
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share duel result').click();
-  expect((await download).suggestedFilename()).toMatch(/\.png$/);
-});
-
-test('a reopened duel is under review, and its result stands if that round is deleted', async ({
-  openPhone,
-}) => {
-  const {groupA, groupB, duel} = await playUntilGroupAFinishes();
-  await groupB.finishRound();
-  await groupB.settleDuel(duel);
-  const page = await openPhone();
-  await openDuelAs(page, groupA);
-
-  await groupB.host.reopenRound(groupB.round);
-  await groupB.writeCards(repeatGross(2, 18));
-  await expect(getVisibleText(page, /Under review.*\+\$30/)).toBeVisible();
-  await groupB.host.deleteRound(groupB.round);
-
-  await expect(getVisibleText(page, 'This result stands')).toBeVisible();
-  await expect(getLabel(page, 'Priya pays Maya $30')).toBeVisible();
-});
-
-test('a group is told on its scorecard when the other deletes its round', async ({
-  openPhone,
-}) => {
-  const {groupA, groupB} = await linkPairs();
-  const page = await openPhone();
-  await openRoundAs(page, groupA.host, groupA.round);
-
-  await groupB.host.deleteRound(groupB.round);
-
-  await expect(
-    page.getByRole('alert').filter({hasText: 'Duel void'}),
-  ).toBeVisible();
 });

@@ -1,5 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {selectActiveRounds} from 'data/redux/rounds';
+
+import type {TestDataLayer} from './createTestDataLayer';
 import {pressButton} from './roundScene';
 
 /** Replaces the text of each labelled field, and waits for the form to validate it. */
@@ -46,4 +49,12 @@ export async function fillFourBall(overrides: Record<string, string> = {}) {
 export async function openMatchRules(): Promise<void> {
   await pressButton('Next: Match Rules');
   await screen.findByRole('heading', {name: 'Match Rules'});
+}
+
+/** Submits both steps and returns the round that they created. */
+export async function startRound({getState}: Pick<TestDataLayer, 'getState'>) {
+  await openMatchRules();
+  await pressButton('Start');
+  await waitFor(() => expect(selectActiveRounds(getState())).toHaveLength(1));
+  return selectActiveRounds(getState())[0];
 }

@@ -1,6 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
-import {joinAsGuest, openTab, sendMessage} from '../support/chat';
+import {joinAsGuest, sendMessage} from '../support/chat';
 import {expect, test} from '../support/fixtures';
+import {openTab} from '../support/scoreHole';
 import {
   getButton,
   getField,

@@ -11,6 +11,9 @@ import {hostRound, type HostedRoundOptions} from './api';
 import {openRoundAs} from './openRoundAs';
 import {openTab} from './scoreHole';
 
+export const PAIR_A = ['Maya', 'Theo'];
+export const PAIR_B = ['Priya', 'Lee'];
+
 export type GroupOptions = HostedRoundOptions & {handicaps?: number[]};
 
 /** Hosts a round of two or four players, who are scratch unless `handicaps` is given. */
@@ -115,4 +118,18 @@ export async function openDuelAs(page: Page, {host, round}: Group) {
 
 export function repeatGross(gross: number, holeCount: number): number[] {
   return new Array<number>(holeCount).fill(gross);
+}
+
+export function getLabel(page: Page, label: string | RegExp) {
+  return page.getByLabel(label, {exact: true}).filter({visible: true});
+}
+
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({visible: true});
+}
+
+export async function linkPairs() {
+  const groupA = await hostGroup(PAIR_A);
+  const groupB = await hostGroup(PAIR_B);
+  return {groupA, groupB, duel: await linkGroups(groupA, groupB)};
 }

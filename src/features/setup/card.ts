@@ -1,7 +1,7 @@
-import {HOLE_COUNT, type Hole} from 'domain/nassau';
+import {HOLE_NUMBERS, type Hole} from 'domain/nassau';
 import {translate} from 'i18n';
 
-import {isValidCellText, type CardRow} from './cardEntry';
+import {isValidCellText, NINE_HOLE_COUNT, type CardRow} from './cardEntry';
 
 /** A course's card as typed. Index 0 of each row is hole 1. */
 export type CardText = Record<CardRow, string[]>;
@@ -15,14 +15,9 @@ export type CardProblem = {
 
 export const CARD_ROWS: CardRow[] = ['par', 'strokeIndex'];
 
-export const HOLE_NUMBERS = Array.from(
-  {length: HOLE_COUNT},
-  (_, index) => index + 1,
-);
-
 export const NINES = [
-  {segment: 'front', holeNumbers: HOLE_NUMBERS.slice(0, 9)},
-  {segment: 'back', holeNumbers: HOLE_NUMBERS.slice(9)},
+  {segment: 'front', holeNumbers: HOLE_NUMBERS.slice(0, NINE_HOLE_COUNT)},
+  {segment: 'back', holeNumbers: HOLE_NUMBERS.slice(NINE_HOLE_COUNT)},
 ] as const;
 
 export const PLACEHOLDER_CARD: CardText = {
@@ -66,7 +61,10 @@ export function replaceCells(
   return {...card, [row]: cells};
 }
 
-export function sumPars(card: CardText, holeNumbers: number[]): number {
+export function sumPars(
+  card: CardText,
+  holeNumbers: readonly number[],
+): number {
   return holeNumbers
     .map(number => getCellText(card, 'par', number))
     .filter(text => isValidCellText('par', text))

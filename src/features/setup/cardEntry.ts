@@ -1,6 +1,6 @@
 import {HOLE_COUNT} from 'domain/nassau';
 
-const NINE_HOLE_COUNT = 9;
+export const NINE_HOLE_COUNT = 9;
 
 /** The two editable rows of a course's card. */
 export type CardRow = 'par' | 'strokeIndex';

@@ -4,8 +4,8 @@ import {selectChatItems} from 'data/redux/chat';
 import {selectDisplayName, setDisplayName} from 'data/redux/preferencesSlice';
 import {buildSnapshot, ROUND_ID} from 'test/factories';
 import {failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderElement} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillFields} from 'test/setupForm';
 
 import {ChatTab} from '.';

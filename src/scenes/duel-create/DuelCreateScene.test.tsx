@@ -4,8 +4,8 @@ import type {RoundSnapshot} from 'data/api/types';
 import {buildDuelRound} from 'test/duels';
 import {buildSnapshot, CASEY, FOUR_BALL, JORDAN} from 'test/factories';
 import {failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillSingles, openMatchRules} from 'test/setupForm';
 
 async function renderCreate(round: RoundSnapshot = buildSnapshot()) {

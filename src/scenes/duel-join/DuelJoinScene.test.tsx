@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {RoundSnapshot} from 'data/api/types';
 import {
@@ -17,6 +17,7 @@ import {
   failWithNetworkError,
 } from 'test/fakeApi';
 import {COURSES} from 'test/nassau';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
 
 function renderJoin(
@@ -27,10 +28,6 @@ function renderJoin(
   const fakeApi = createFakeApi();
   fakeApi.on('GET /duels/:code', getDuel);
   return renderScene('DuelJoin', {code}, {rounds: [round], fakeApi});
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 it('keeps an unknown code in its field, with the error', async () => {

@@ -4,11 +4,10 @@ import {BetStatusPill} from 'components/BetStatusPill';
 import {Text} from 'components/Text';
 import type {MatchResult} from 'domain/nassau';
 import {formatBetKind, formatHolesWon} from 'features/match';
+import {NINE_HOLE_COUNT} from 'features/setup/cardEntry';
 import {translate} from 'i18n';
 
 import {useStyles} from './styles';
-
-const NINE_HOLE_COUNT = 9;
 
 /** Who won each hole of the front nine, above a bar for the holes of each bet. */
 export function PressTimeline({result}: {result: MatchResult}) {

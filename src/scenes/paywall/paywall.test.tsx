@@ -5,6 +5,7 @@ import {scriptBillingApi} from 'test/billingApi';
 import {buildSnapshot, ROUND_ID} from 'test/factories';
 import {failWithNetworkError, type FakeApi} from 'test/fakeApi';
 import {createFakeBilling, type FakeBillingOptions} from 'test/fakeBilling';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
 
 const NEXT_ROUTE = {
@@ -42,10 +43,6 @@ async function renderPaywall(
     ]);
   }
   return {...rendered, billing, waitForNextRoute};
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 describe('the offer', () => {

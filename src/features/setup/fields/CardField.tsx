@@ -8,15 +8,10 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {FieldError} from 'components/FieldError';
 import {ListRow} from 'components/ListRow';
+import {HOLE_NUMBERS} from 'domain/nassau';
 import {translate} from 'i18n';
 
-import {
-  findCardProblems,
-  HOLE_NUMBERS,
-  isSameCard,
-  PLACEHOLDER_CARD,
-  sumPars,
-} from '../card';
+import {findCardProblems, isSameCard, PLACEHOLDER_CARD, sumPars} from '../card';
 import {useRoundFormContext} from '../roundForm';
 import {CardEditor, type CellPosition} from './CardEditor';
 import {CardPreview} from './CardPreview';

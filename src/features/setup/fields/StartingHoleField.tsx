@@ -9,9 +9,9 @@ import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {HOLE_NUMBERS} from 'domain/nassau';
 import {translate} from 'i18n';
 
-import {HOLE_NUMBERS} from '../card';
 import {useRoundFormContext} from '../roundForm';
 import {useStyles} from './styles';
 
