@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Request
+from fastapi import APIRouter, Path, Request
 
 from twodown.chat import reports, service
 from twodown.chat.schemas import ChatMessage, ChatMessageCreate, ChatPage, ReportCreate
 from twodown.context import CurrentContext, LimitedConcurrency
 from twodown.devices.auth import CurrentDevice
+from twodown.paging import PageCursor, PageSize
 from twodown.rate_limits import get_client_address
 from twodown.rounds.access import RoundByCode, RoundId, require_member
 
@@ -17,8 +18,8 @@ router = APIRouter(prefix="/rounds", tags=["chat"])
 async def list_messages(
     context: CurrentContext,
     golf_round: RoundByCode,
-    before: Annotated[int | None, Query(ge=1, lt=2**31)] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 50,
+    before: PageCursor = None,
+    limit: PageSize = 50,
 ) -> ChatPage:
     return await service.list_messages(context, golf_round.id, before, limit)
 

@@ -7,6 +7,7 @@ from twodown.chat.models import ChatMessage
 from twodown.clock import get_current_time
 from twodown.context import Context
 from twodown.errors import ApiError, IdConflictError
+from twodown.paging import fetch_page
 from twodown.rounds.access import Access, require_unmuted
 from twodown.rounds.changes import raise_revision
 from twodown.rounds.errors import HostOnlyError
@@ -73,16 +74,11 @@ async def commit_message(
 async def list_messages(
     context: Context, round_id: UUID, before: int | None, limit: int
 ) -> schemas.ChatPage:
-    query = (
-        select(ChatMessage)
-        .filter_by(round_id=round_id, is_removed=False)
-        .order_by(ChatMessage.sequence.desc())
-        .limit(limit + 1)
+    query = select(ChatMessage).filter_by(round_id=round_id, is_removed=False)
+    messages, next_before = await fetch_page(
+        context.session, query, ChatMessage.sequence, before, limit
     )
-    if before is not None:
-        query = query.where(ChatMessage.sequence < before)
-    messages = (await context.session.scalars(query)).all()
     return schemas.ChatPage(
-        messages=[schemas.ChatMessage.model_validate(message) for message in messages[:limit]],
-        next_before=messages[limit - 1].sequence if len(messages) > limit else None,
+        messages=[schemas.ChatMessage.model_validate(message) for message in messages],
+        next_before=next_before,
     )
