@@ -1,7 +1,7 @@
 import {match as strings} from 'i18n/en/match';
 import {interpolate} from 'i18n/interpolate';
 
-const CENTS_PER_UNIT = 100;
+export const CENTS_PER_UNIT = 100;
 
 // Constructing a NumberFormat costs far more than formatting with one.
 const formatsByCurrency = new Map<string, Intl.NumberFormat>();

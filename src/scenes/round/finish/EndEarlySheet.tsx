@@ -1,23 +1,28 @@
+import Swords from 'lucide-react-native/icons/swords';
 import {useState} from 'react';
 
+import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {RadioGroup, RadioOption} from 'components/RadioOption';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import type {EarlyEnd} from 'domain/nassau';
-import {formatSettlement, type Match} from 'features/match';
+import {useDuelView} from 'features/duels';
+import {formatSettlement} from 'features/match';
+import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
 
 const OPTIONS: EarlyEnd[] = ['void', 'pay'];
 
 type Props = {
-  match: Match;
   onConfirm: (earlyEnd: EarlyEnd) => void;
   onClose: () => void;
 };
 
 /** Asks what happens to the live bets, showing what each choice pays. */
-export function EndEarlySheet({match, onConfirm, onClose}: Props) {
+export function EndEarlySheet({onConfirm, onClose}: Props) {
+  const {round, match} = useLoadedRound();
+  const duelPhase = useDuelView(round)?.phase;
   const [choice, setChoice] = useState<EarlyEnd>('void');
   return (
     <Sheet
@@ -51,6 +56,9 @@ export function EndEarlySheet({match, onConfirm, onClose}: Props) {
           />
         ))}
       </RadioGroup>
+      {(duelPhase === 'live' || duelPhase === 'underReview') && (
+        <Banner icon={Swords} message={translate('duels.endEarlyWarning')} />
+      )}
     </Sheet>
   );
 }

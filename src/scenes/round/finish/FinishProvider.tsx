@@ -49,11 +49,7 @@ export function FinishProvider({children}: {children: ReactNode}) {
         />
       )}
       {step === 'endEarly' && (
-        <EndEarlySheet
-          match={match}
-          onConfirm={finish}
-          onClose={() => setStep(null)}
-        />
+        <EndEarlySheet onConfirm={finish} onClose={() => setStep(null)} />
       )}
     </FinishContext>
   );

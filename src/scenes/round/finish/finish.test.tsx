@@ -1,7 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {buildCardScores, buildSnapshot, SAM} from 'test/factories';
+import {translate} from 'i18n';
+import {buildDuel, buildDuelRound} from 'test/duels';
+import {buildCardScores, buildSnapshot, ROUND_ID, SAM} from 'test/factories';
 import {buildErrorResponse} from 'test/fakeApi';
+import {renderScene} from 'test/renderScene';
 import {openTab, pressButton, renderRound} from 'test/roundScene';
 
 // A won the front nine, and leads the back nine and the total after 15 holes.
@@ -39,6 +42,25 @@ it.each([
 
   expect(await screen.findByLabelText(expectedPayment)).toBeVisible();
   expect(screen.getByText(expectedNote)).toBeVisible();
+});
+
+it("warns that ending early voids a duel's unfinished bets", async () => {
+  await renderScene(
+    'Round',
+    {roundId: ROUND_ID},
+    {
+      rounds: [buildDuelRound()],
+      prepare: ({fakeApi}) => fakeApi.on('GET /duels/:code', () => buildDuel()),
+    },
+  );
+  openTab('Payout');
+  await pressButton('Finish Round');
+
+  await pressButton('End early');
+
+  expect(
+    await screen.findByText(translate('duels.endEarlyWarning')),
+  ).toBeVisible();
 });
 
 it('settles nothing and shows the change when the card differs on the server', async () => {

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 
 import {IconTile} from 'components/IconTile';
@@ -9,31 +8,21 @@ import {useAppSelector} from 'data/redux/hooks';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
 import {formatAge} from 'utils/dates';
+import {useCurrentTime} from 'utils/useCurrentTime';
 
 import {Dock} from '../Dock';
 import {useStyles} from './styles';
 
 const REFRESH_INTERVAL_MS = 20_000;
 
-function useServerTime(): Date {
-  const [phoneTimeMs, setPhoneTimeMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(
-      () => setPhoneTimeMs(Date.now()),
-      REFRESH_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, []);
-  return new Date(
-    useAppSelector(state => selectServerTimeMs(state, phoneTimeMs)),
-  );
-}
-
 /** When the card last changed, so that a slow hole and a dead phone look different. */
 export function CardAge() {
   const styles = useStyles();
   const {cardUpdatedAt, role} = useLoadedRound().round;
-  const now = useServerTime();
+  const phoneTimeMs = useCurrentTime(REFRESH_INTERVAL_MS);
+  const now = new Date(
+    useAppSelector(state => selectServerTimeMs(state, phoneTimeMs)),
+  );
   return (
     <Dock>
       <View style={styles.age}>

@@ -11,13 +11,24 @@ import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {
   resumeRound,
   selectNotices,
+  selectRound,
   selectSyncStatus,
   shareAsNewRound,
 } from 'data/redux/rounds';
+import type {RootState} from 'data/redux/store';
 import {SyncBanner} from 'features/sync/SyncBanner';
 import {translate} from 'i18n';
 
 import {NoticeCard} from './NoticeCard';
+
+/** Returns the oldest notice, unless it announces the duel of a round that is now over. */
+function selectShownNotice(state: RootState, roundId: string) {
+  const isFinished = selectRound(state, roundId)?.status === 'finished';
+  return selectNotices(state, roundId).find(
+    notice =>
+      !(isFinished && notice.kind === 'duel' && notice.status === 'linked'),
+  );
+}
 
 function PausedBanner({roundId}: {roundId: string}) {
   const dispatch = useAppDispatch();
@@ -72,7 +83,7 @@ export const RoundBanners = memo(function RoundBannersView({
   const isPaused = useAppSelector(
     state => selectSyncStatus(state, roundId) === 'paused',
   );
-  const notice = useAppSelector(state => selectNotices(state, roundId)[0]);
+  const notice = useAppSelector(state => selectShownNotice(state, roundId));
   return (
     <>
       <SyncBanner />
