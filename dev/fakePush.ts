@@ -1,4 +1,5 @@
 import type {PushMessage, PushService} from 'services/push';
+import {createEmitter} from 'utils/createEmitter';
 
 const TEST_MESSAGE: PushMessage = {
   title: 'Test message',
@@ -11,19 +12,16 @@ export type FakePush = PushService & {
 };
 
 export function createFakePush(): FakePush {
-  const listeners = new Set<(message: PushMessage) => void>();
+  const messages = createEmitter<PushMessage>();
   let isRegistered = false;
   return {
     async register() {
       isRegistered = true;
     },
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onMessage: messages.subscribe,
     emit(message = TEST_MESSAGE) {
       if (isRegistered) {
-        listeners.forEach(listener => listener(message));
+        messages.emit(message);
       }
     },
   };

@@ -8,6 +8,7 @@ import type {
   PlanId,
   StoreEntitlement,
 } from 'services/billing';
+import {createEmitter} from 'utils/createEmitter';
 
 /** `expired` is a store account that has used its trial. */
 export type FakeEntitlementState = 'none' | 'trial' | 'active' | 'expired';
@@ -84,13 +85,9 @@ export function createFakeBilling(
     purchaseOutcome: 'purchased',
     availability: 'available',
   };
-  const listeners = new Set<() => void>();
+  const entitlementChanges = createEmitter<void>();
   let entitlement: StoreEntitlement | null = null;
   let pendingPlanId: PlanId | null = null;
-
-  function notifyListeners() {
-    listeners.forEach(listener => listener());
-  }
 
   function configure(changes: Partial<FakeBillingOptions>) {
     Object.assign(options, changes);
@@ -99,7 +96,7 @@ export function createFakeBilling(
         changes.entitlement === 'none'
           ? null
           : createFakeEntitlement(changes.entitlement);
-      notifyListeners();
+      entitlementChanges.emit();
     }
   }
 
@@ -153,7 +150,7 @@ export function createFakeBilling(
       }
       completePurchase(pendingPlanId);
       pendingPlanId = null;
-      notifyListeners();
+      entitlementChanges.emit();
     },
 
     async restore() {
@@ -167,9 +164,6 @@ export function createFakeBilling(
       return options.requiresRestore ? null : entitlement;
     },
 
-    onEntitlementChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onEntitlementChange: entitlementChanges.subscribe,
   };
 }

@@ -8,6 +8,7 @@ import type {
   RecordedClip,
   Recording,
 } from 'services/camera';
+import {createEmitter} from 'utils/createEmitter';
 
 interface FakeCamera extends CameraService {
   permission: CameraPermission;
@@ -27,7 +28,7 @@ export function createFakeCamera(
     Pick<FakeCamera, 'permission' | 'promptAnswer' | 'error'>
   > = {},
 ): FakeCamera {
-  const listeners = new Set<(isInterrupted: boolean) => void>();
+  const interruptions = createEmitter<boolean>();
   let recording: Recording | undefined;
   let recordingCount = 0;
 
@@ -61,10 +62,7 @@ export function createFakeCamera(
       recording = createRecording(maxDurationSeconds);
       return recording;
     },
-    onInterruption(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onInterruption: interruptions.subscribe,
     async close() {
       recording?.stop();
       camera.settings = null;
@@ -97,7 +95,7 @@ export function createFakeCamera(
       if (isInterrupted) {
         recording?.stop();
       }
-      listeners.forEach(listener => listener(isInterrupted));
+      interruptions.emit(isInterrupted);
     },
   };
   return camera;

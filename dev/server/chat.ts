@@ -5,6 +5,7 @@ import type {ChatMessage, Schemas} from 'data/api/types';
 import {type Access, getRoundByCode, requireMember, requireUnmuted} from './access';
 import {readBody} from './body';
 import {HttpError} from './errors';
+import {takePage} from './paging';
 import {getTimestamp, publishWrite, type State} from './state';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -61,14 +62,9 @@ export function addChatRoutes(app: Hono, state: State): void {
 
   app.get('/rounds/:code/chat', context => {
     const round = getRoundByCode(state, context.req.param('code'));
-    const before = Number(context.req.query('before') ?? Infinity);
-    const limit = Number(context.req.query('limit') ?? DEFAULT_PAGE_SIZE);
-    const candidates = round.messages
-      .filter(({isRemoved, sequence}) => !isRemoved && sequence < before)
-      .reverse();
-    const messages = candidates.slice(0, limit);
-    const nextBefore = candidates.length > limit ? messages.at(-1)?.sequence : null;
-    return context.json({messages, nextBefore});
+    const messages = round.messages.filter(({isRemoved}) => !isRemoved);
+    const {page, nextBefore} = takePage(context, messages, DEFAULT_PAGE_SIZE);
+    return context.json({messages: page, nextBefore});
   });
 
   app.post('/rounds/:roundId/chat', async context => {

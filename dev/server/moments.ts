@@ -9,6 +9,7 @@ import type {Schemas} from 'data/api/types';
 import {type Access, getRoundByCode, requireDevice, requireMember, requireUnmuted} from './access';
 import {requireEntitlement} from './billing';
 import {HttpError} from './errors';
+import {takePage} from './paging';
 import {getTimestamp, publishWrite, type State} from './state';
 
 const DEFAULT_PAGE_SIZE = 24;
@@ -165,14 +166,9 @@ export function addMomentRoutes(app: Hono, state: State): void {
 
   app.get('/rounds/:code/moments', context => {
     const round = getRoundByCode(state, context.req.param('code'));
-    const before = Number(context.req.query('before') ?? Infinity);
-    const limit = Number(context.req.query('limit') ?? DEFAULT_PAGE_SIZE);
-    const candidates = listReady(round.id)
-      .filter(({sequence}) => sequence < before)
-      .reverse();
-    const moments = candidates.slice(0, limit);
-    const nextBefore = candidates.length > limit ? moments.at(-1)?.sequence : null;
-    return context.json({moments, nextBefore});
+    const moments = listReady(round.id);
+    const {page, nextBefore} = takePage(context, moments, DEFAULT_PAGE_SIZE);
+    return context.json({moments: page, nextBefore});
   });
 
   app.get('/media/moments/*', context => {

@@ -2,6 +2,7 @@ import {CancelledError, QueryClient} from '@tanstack/react-query';
 import {persistStore} from 'redux-persist';
 
 import type {Services} from 'services';
+import {createEmitter} from 'utils/createEmitter';
 
 import {ApiError, isRefusal} from './api/ApiError';
 import {createApi, type Fetch} from './api/client';
@@ -112,7 +113,7 @@ export function createDataLayer(options: DataLayerOptions) {
   const channels = createRoundChannels(channelOptions);
   const duelSync = createDuelSync(channelOptions);
   const retainCounts = new Map<string, number>();
-  const resyncListeners = new Set<() => void>();
+  const resyncs = createEmitter<void>();
 
   function archiveRounds() {
     const isInUse = (roundId: string) => Boolean(retainCounts.get(roundId));
@@ -133,7 +134,7 @@ export function createDataLayer(options: DataLayerOptions) {
     outbox.retryNow();
     channels.resync();
     duelSync.resync();
-    resyncListeners.forEach(listener => listener());
+    resyncs.emit();
     void refreshLoadedRounds();
   }
 
@@ -161,11 +162,7 @@ export function createDataLayer(options: DataLayerOptions) {
     reportError,
     resync,
     subscribeToRound: channels.subscribe,
-    /** Calls `listener` on each `resync` until the returned function is called. */
-    subscribeToResync(listener: () => void): () => void {
-      resyncListeners.add(listener);
-      return () => resyncListeners.delete(listener);
-    },
+    subscribeToResync: resyncs.subscribe,
     /** Keeps a round loaded until the returned function is called. */
     retainRound(roundId: string): () => void {
       retainCounts.set(roundId, (retainCounts.get(roundId) ?? 0) + 1);

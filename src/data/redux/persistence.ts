@@ -51,6 +51,20 @@ export async function readOrSetAside<Value>(
   }
 }
 
+/** Parses the JSON at `key`, which is null when absent. Resolves to undefined if unreadable. */
+export function readStoredJson<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  context: PersistenceContext,
+): Promise<Value | undefined> {
+  return readOrSetAside(
+    key,
+    async () =>
+      schema.parse(JSON.parse((await context.storage.getItem(key)) ?? 'null')),
+    context,
+  );
+}
+
 async function copyValue(
   storage: BufferedStorage,
   sourceKey: string,

@@ -18,6 +18,13 @@ const initialState: Preferences = {
   blockedAuthors: [],
 };
 
+export function isAuthorBlocked(
+  blockedAuthors: readonly BlockedAuthor[],
+  post: {authorId: string},
+): boolean {
+  return blockedAuthors.some(({authorId}) => authorId === post.authorId);
+}
+
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
@@ -29,7 +36,7 @@ export const preferencesSlice = createSlice({
       state.displayName = action.payload.trim();
     },
     blockAuthor(state, {payload}: PayloadAction<BlockedAuthor>) {
-      if (!state.blockedAuthors.some(a => a.authorId === payload.authorId)) {
+      if (!isAuthorBlocked(state.blockedAuthors, payload)) {
         state.blockedAuthors.push(payload);
       }
     },

@@ -1,11 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
+import {matchRulesShape} from './rounds/schema';
+
 const savedCourseSchema = z.object({
   name: z.string(),
-  holes: z.array(
-    z.object({number: z.number(), par: z.number(), strokeIndex: z.number()}),
-  ),
+  holes: matchRulesShape.holes,
 });
 
 const savedPlayerSchema = z.object({

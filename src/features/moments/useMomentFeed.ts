@@ -5,7 +5,10 @@ import {unwrapResponse} from 'data/api/client';
 import type {Schemas} from 'data/api/types';
 import {useDataLayer} from 'data/DataContext';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectBlockedAuthors} from 'data/redux/preferencesSlice';
+import {
+  isAuthorBlocked,
+  selectBlockedAuthors,
+} from 'data/redux/preferencesSlice';
 import {selectRound, useRoundSync} from 'data/redux/rounds';
 
 import {getFeedQueryKey, refetchFeed} from './feedQuery';
@@ -43,10 +46,7 @@ export function useMomentFeed(roundId: string) {
     () =>
       (pages ?? [])
         .flatMap(page => page.moments)
-        .filter(
-          moment =>
-            !blockedAuthors.some(({authorId}) => authorId === moment.authorId),
-        ),
+        .filter(moment => !isAuthorBlocked(blockedAuthors, moment)),
     [blockedAuthors, pages],
   );
 

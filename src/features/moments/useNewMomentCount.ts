@@ -1,7 +1,10 @@
 import {useState} from 'react';
 
 import {useAppSelector} from 'data/redux/hooks';
-import {selectBlockedAuthors} from 'data/redux/preferencesSlice';
+import {
+  isAuthorBlocked,
+  selectBlockedAuthors,
+} from 'data/redux/preferencesSlice';
 import {selectRound, useRoundSync} from 'data/redux/rounds';
 
 /** Counts other members' Moments that arrived while the round was open on another tab. */
@@ -24,7 +27,7 @@ export function useNewMomentCount(
       setNewIds(ids => ids.filter(id => id !== momentId));
     } else if (
       moment.authorId !== ownId &&
-      !blockedAuthors.some(({authorId}) => authorId === moment.authorId)
+      !isAuthorBlocked(blockedAuthors, moment)
     ) {
       setNewIds(ids => [...ids, momentId]);
     }

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {selectBlockedAuthors} from '../preferencesSlice';
+import {isAuthorBlocked, selectBlockedAuthors} from '../preferencesSlice';
 import {selectRound} from '../rounds/selectors';
 import type {RootState} from '../store';
 
@@ -35,8 +35,7 @@ const selectVisibleMessages = createSelector(
   (messages = [], blockedAuthors) =>
     messages.filter(
       message =>
-        !message.isRemoved &&
-        !blockedAuthors.some(({authorId}) => authorId === message.authorId),
+        !message.isRemoved && !isAuthorBlocked(blockedAuthors, message),
     ),
 );
 

@@ -5,7 +5,7 @@ import {z} from 'zod';
 
 import {chatActions, chatThreadSchema, trimThread} from '../chat/slice';
 import {selectServerTimeMs} from '../clockSlice';
-import {readOrSetAside} from '../persistence';
+import {readStoredJson} from '../persistence';
 import type {AppThunk, RootState} from '../store';
 import {roundArchived} from './archiveSlice';
 import {toStoredRound} from './record';
@@ -93,13 +93,9 @@ export function loadRound(roundId: string): AppThunk<Promise<void>> {
     if (!isArchivedOnly()) {
       return;
     }
-    const key = getArchiveKey(roundId);
-    const archived = await readOrSetAside(
-      key,
-      async () =>
-        archivedRoundSchema.parse(
-          JSON.parse((await context.storage.getItem(key)) ?? 'null'),
-        ),
+    const archived = await readStoredJson(
+      getArchiveKey(roundId),
+      archivedRoundSchema,
       context,
     );
     if (!isArchivedOnly()) {
