@@ -5,15 +5,15 @@ import {hostRound} from './support/api';
 import {startSubscribed, subscribeDevice} from './support/billing';
 import {expect, test as base} from './support/fixtures';
 import {joinRound} from './support/joinRound';
+import {CAMERA_PERMISSIONS} from './support/live';
 import {
-  CAMERA_ACCESS,
   getPlayButtons,
-  openMomentsTab,
   playNewestMoment,
   postClip,
   publishMoment,
   recordClip,
 } from './support/moments';
+import {openTab} from './support/scoreHole';
 import {getButton, getRoundCode, setUpRound} from './support/setUpRound';
 
 type Fixtures = {
@@ -24,11 +24,11 @@ type Fixtures = {
 
 const test = base.extend<Fixtures>({
   host: async ({openPhone}, provide) => {
-    const page = await openPhone(CAMERA_ACCESS);
+    const page = await openPhone(CAMERA_PERMISSIONS);
     await startSubscribed(page);
     await setUpRound(page);
     await getRoundCode(page);
-    await openMomentsTab(page);
+    await openTab(page, 'Moments');
     await provide(page);
   },
   openWatchPage: ({openBrowser}, provide) =>
@@ -48,7 +48,7 @@ test('acceptance 8: recording stops at 30 s, and the Moment plays on other devic
   const code = await getRoundCode(host);
   const viewer = await openPhone();
   await joinRound(viewer, code, {displayName: 'Riley'});
-  await openMomentsTab(viewer);
+  await openTab(viewer, 'Moments');
   const watchPage = await openWatchPage(code);
 
   await getButton(host, 'Record a Moment').click();
@@ -93,7 +93,7 @@ test('keeps a clip through a failed upload and a restart', async ({host}) => {
   await host.goto('/');
   await host.unrouteAll();
   await host.getByRole('button', {name: /Cedar Ridge/}).click();
-  await openMomentsTab(host);
+  await openTab(host, 'Moments');
 
   await expect(getPlayButtons(host)).toHaveCount(1);
   await expect(host.getByText('Out of signal')).toHaveCount(1);

@@ -3,8 +3,9 @@ import {gzipSync} from 'node:zlib';
 import {ALEX, buildCardScores, SAM} from 'test/factories';
 
 import {hostRound} from './support/api';
-import {getWatchUrl, joinAsGuest, openTab, sendMessage} from './support/chat';
+import {getWatchUrl, joinAsGuest, sendMessage} from './support/chat';
 import {expect, test as base} from './support/fixtures';
+import {openTab} from './support/scoreHole';
 import {getButton, getField} from './support/setUpRound';
 
 const MARKUP = '<img src=x>';

@@ -6,15 +6,15 @@ import {captureScreen, captureWatchPage} from '../support/captureScreen';
 import {installCourseCamera} from '../support/courseCamera';
 import {expect, test as base} from '../support/fixtures';
 import {joinRound} from '../support/joinRound';
+import {CAMERA_PERMISSIONS} from '../support/live';
 import {
-  CAMERA_ACCESS,
   getPlayButtons,
-  openMomentsTab,
   playNewestMoment,
   postClip,
   recordClip,
   waitForRecordedSeconds,
 } from '../support/moments';
+import {openTab} from '../support/scoreHole';
 import {
   getButton,
   getField,
@@ -29,7 +29,7 @@ const LONG_CAPTION =
 
 const test = base.extend<{host: Page}>({
   host: async ({openPhone}, provide) => {
-    const page = await openPhone(CAMERA_ACCESS);
+    const page = await openPhone(CAMERA_PERMISSIONS);
     await installCourseCamera(page);
     await startSubscribed(page);
     await setUpRound(page, {
@@ -39,7 +39,7 @@ const test = base.extend<{host: Page}>({
       ],
     });
     await getRoundCode(page);
-    await openMomentsTab(page);
+    await openTab(page, 'Moments');
     await provide(page);
   },
 });
@@ -180,7 +180,7 @@ test('feed', async ({host, openPhone, openBrowser, theme}) => {
   const viewer = await openPhone();
   await viewer.route(`${API_URL}/rounds/*/moments*`, route => route.abort());
   await joinRound(viewer, code, {displayName: 'Riley'});
-  await openMomentsTab(viewer);
+  await openTab(viewer, 'Moments');
   await captureText(viewer, 'Moments didn’t load', 'moments-load-failed');
 
   await viewer.unrouteAll();

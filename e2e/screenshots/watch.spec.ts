@@ -4,8 +4,9 @@ import {COURSES} from 'test/nassau';
 import {API_URL} from '../support/addresses';
 import {hostRound} from '../support/api';
 import {captureWatchPage} from '../support/captureScreen';
-import {getWatchUrl, joinAsGuest, openTab, sendMessage} from '../support/chat';
+import {getWatchUrl, joinAsGuest, sendMessage} from '../support/chat';
 import {expect, test as base} from '../support/fixtures';
+import {openTab} from '../support/scoreHole';
 import {getButton, getField} from '../support/setUpRound';
 
 const HANDICAP_INDEXES = [4, 12, 8, 17];

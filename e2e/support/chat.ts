@@ -6,10 +6,6 @@ import {API_URL} from './addresses';
 import {registerDevice} from './api';
 import {getButton, getField} from './setUpRound';
 
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', {name}).click();
-}
-
 export async function sendMessage(page: Page, text: string): Promise<void> {
   await getField(page, 'Message').fill(text);
   await getButton(page, 'Send').click();

@@ -10,8 +10,6 @@ import {unwrapResponse} from 'data/api/client';
 import type {ApiDevice} from './api';
 import {getButton, getField} from './setUpRound';
 
-export const CAMERA_ACCESS = {permissions: ['camera', 'microphone']};
-
 /** Encodes a test pattern with a tone, and returns the MP4's bytes. */
 export async function createClip({
   seconds = 1,
@@ -82,10 +80,6 @@ export async function publishMoment(
     throw new Error(`Moment ${id} disappeared after it was published`);
   }
   return moment;
-}
-
-export function openMomentsTab(page: Page): Promise<void> {
-  return page.getByRole('tab', {name: 'Moments'}).click();
 }
 
 export function getPlayButtons(page: Page) {
