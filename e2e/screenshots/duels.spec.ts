@@ -153,7 +153,7 @@ test('joining', async ({openPhone}) => {
 
   await (await hostGroup(['Kim', 'Ola'])).joinDuel(duel);
   await getButton(page, 'Join Duel').click();
-  await captureText(page, 'Two groups are already playing', 'duel-full');
+  await captureText(page, 'Two groups have already joined', 'duel-full');
 });
 
 test('from the first holes to the settlement', async ({openPhone}) => {
