@@ -50,9 +50,7 @@ export function Composer({authorName, suggestedName, onSend}: Props) {
     <>
       {!authorName && (
         <TextField
-          isLabelHidden
           label={translate('chat.name')}
-          placeholder={translate('chat.name')}
           autoCapitalize="words"
           autoComplete="given-name"
           value={typedName}
