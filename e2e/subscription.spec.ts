@@ -2,9 +2,8 @@ import type {Page} from '@playwright/test';
 
 import {configureStore, startSubscribed} from './support/billing';
 import {expect, test} from './support/fixtures';
+import {CAMERA_PERMISSIONS} from './support/live';
 import {getButton, getRoundCode, setUpRound} from './support/setUpRound';
-
-const CAMERA_PERMISSIONS = {permissions: ['camera', 'microphone']};
 
 function getPaywallHeading(page: Page) {
   return page.getByRole('heading', {name: /Put the gallery/});

@@ -2,7 +2,7 @@
 
 import {z} from 'zod';
 
-import {readOrSetAside} from 'data/redux/persistence';
+import {readStoredJson} from 'data/redux/persistence';
 import {anyObject, matchRulesShape} from 'data/redux/rounds/schema';
 import type {AppThunk} from 'data/redux/store';
 
@@ -57,13 +57,9 @@ export function loadDuel(duelId: string): AppThunk<Promise<void>> {
     if (selectDuel(getState(), duelId)) {
       return;
     }
-    const key = getStorageKey(duelId);
-    const stored = await readOrSetAside(
-      key,
-      async () =>
-        storedDuelSchema.parse(
-          JSON.parse((await context.storage.getItem(key)) ?? 'null'),
-        ),
+    const stored = await readStoredJson(
+      getStorageKey(duelId),
+      storedDuelSchema,
       context,
     );
     if (stored) {

@@ -35,7 +35,7 @@ interface PersistedSlice<State> {
  * Runs `read`. If the value at `key` proves unreadable, it is copied to a key
  * of its own, so that a later write cannot destroy it.
  */
-export async function readOrSetAside<Value>(
+async function readOrSetAside<Value>(
   key: string,
   read: () => Promise<Value>,
   {storage, onUnreadable}: PersistenceContext,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {CENTS_PER_UNIT} from 'features/match';
 import {translate, type TranslationKey} from 'i18n';
 import {MAX_PERSON_NAME_LENGTH, normalizeName} from 'utils/names';
 import {countCharacters} from 'utils/text';
@@ -7,8 +8,6 @@ import {countCharacters} from 'utils/text';
 import {parseHandicapIndex, parseStake} from './parseNumbers';
 
 const MAX_COURSE_NAME_LENGTH = 80;
-
-export const CENTS_PER_UNIT = 100;
 
 export function isSameName(first: string, second: string): boolean {
   return (

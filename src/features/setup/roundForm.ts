@@ -3,12 +3,12 @@ import {useForm, useFormContext} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 
+import {CENTS_PER_UNIT} from 'features/match';
 import {translate} from 'i18n';
 
 import {findCardProblems, PLACEHOLDER_CARD, toCardText, toHoles} from './card';
 import {getLocaleCurrency} from './currencies';
 import {
-  CENTS_PER_UNIT,
   courseNameSchema,
   handicapSchema,
   isSameName,

@@ -19,8 +19,8 @@ import {
   type PressRules,
 } from 'domain/nassau';
 import {type Lineup, useShowDuel} from 'features/duels';
-import {formatMoney} from 'features/match';
-import {CENTS_PER_UNIT, stakeSchema} from 'features/setup/fieldSchemas';
+import {CENTS_PER_UNIT, formatMoney} from 'features/match';
+import {stakeSchema} from 'features/setup/fieldSchemas';
 import {translate} from 'i18n';
 import {toTextFieldProps} from 'utils/forms';
 
