@@ -1,9 +1,5 @@
-import {
-  INITIAL_CAMERA_SETTINGS,
-  type LiveQuality,
-  type LiveServiceFactory,
-  type LiveState,
-} from 'services/live';
+import {INITIAL_CAMERA_SETTINGS} from 'services/camera';
+import type {LiveQuality, LiveServiceFactory, LiveState} from 'services/live';
 import {createEmitter} from 'utils/createEmitter';
 
 type Step = {

@@ -1,10 +1,10 @@
-import {
-  INITIAL_CAMERA_SETTINGS,
-  type LiveQuality,
-  type LiveSegment,
-  type LiveState,
-  type LiveUploader,
-  type SegmentReceipt,
+import {INITIAL_CAMERA_SETTINGS} from 'services/camera';
+import type {
+  LiveQuality,
+  LiveSegment,
+  LiveState,
+  LiveUploader,
+  SegmentReceipt,
 } from 'services/live';
 import {createSegmentedLiveService} from 'services/live/segmentedLiveService';
 import {delay} from 'utils/delay';

@@ -4,11 +4,12 @@ import structlog
 from pydantic import BaseModel
 
 from twodown.live.playlist import render_playlist, select_window
-from twodown.live.storage import StreamDirectory, Upload, replace_atomically
+from twodown.live.storage import StreamDirectory, Upload
 from twodown.live.timeline import Segment, plan_segment
 from twodown.live.transcode import FrameSize, choose_frame_size, transcode_segment
 from twodown.live.transport_stream import renumber_packets
 from twodown.media.ffmpeg import InvalidVideoError, probe_video
+from twodown.media.files import replace_atomically
 
 # A worker that has fallen behind skips older uploads, so the delay stays bounded.
 MAX_BACKLOG = 3

@@ -14,8 +14,9 @@ from twodown.live import service
 from twodown.live.errors import InvalidSegmentError, StreamNotFoundError
 from twodown.live.schemas import LiveSessionCreate, LiveSummary, SegmentReceipt
 from twodown.live.state import build_summary
-from twodown.live.storage import StreamDirectory, replace_atomically
+from twodown.live.storage import StreamDirectory
 from twodown.media.ffmpeg import InvalidVideoError, probe_video
+from twodown.media.files import replace_atomically
 from twodown.media.upload import describe_upload, receive_upload
 from twodown.rounds.access import RoundId, require_host
 from twodown.schemas import Timestamp

@@ -7,7 +7,6 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
-from uuid import uuid4
 
 LIVE_DIRECTORY_NAME = "live"
 
@@ -50,17 +49,6 @@ class StreamDirectory:
 
 def list_room_names(media_directory: Path) -> list[str]:
     return [path.name for path in (media_directory / LIVE_DIRECTORY_NAME).glob("*")]
-
-
-@contextmanager
-def replace_atomically(path: Path) -> Iterator[Path]:
-    """Yield a temporary path that replaces `path` on success, so readers see no partial file."""
-    partial_path = path.with_name(f"{uuid4().hex}.partial")
-    try:
-        yield partial_path
-        partial_path.replace(path)
-    finally:
-        partial_path.unlink(missing_ok=True)
 
 
 def _parse_upload(path: Path) -> Upload:

@@ -19,14 +19,27 @@ import {useStyles} from './styles';
 type Props = {
   broadcast: BroadcastStatus;
   isInterrupted: boolean;
+  isSharingPaused: boolean;
   code: string | null;
 };
 
 /** Without an icon, a notice shows a spinner. */
 type Notice = {icon?: LucideIcon; title: string; message: string};
 
-function getNotice({broadcast, isInterrupted, code}: Props): Notice | null {
+function getNotice({
+  broadcast,
+  isInterrupted,
+  isSharingPaused,
+  code,
+}: Props): Notice | null {
   const {state, error} = broadcast;
+  if (isSharingPaused) {
+    return {
+      icon: CircleAlert,
+      title: translate('round.paused.title'),
+      message: translate('round.paused.message'),
+    };
+  }
   if (state === 'ended' && broadcast.isStoppedByHost) {
     return {
       icon: Flag,

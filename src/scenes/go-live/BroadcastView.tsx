@@ -57,7 +57,7 @@ export function BroadcastView({session, isInterrupted}: Props) {
             isActive ? 'live.broadcast.stop' : 'live.broadcast.start',
           )}
           isRecording={isActive}
-          isDisabled={isInterrupted && !isActive}
+          isDisabled={!isActive && (isInterrupted || viewModel.isSharingPaused)}
           onPress={isActive ? viewModel.requestStop : viewModel.start}
         />
         <OverlayButton
@@ -79,6 +79,7 @@ export function BroadcastView({session, isInterrupted}: Props) {
         <BroadcastNotice
           broadcast={broadcast}
           isInterrupted={isInterrupted}
+          isSharingPaused={viewModel.isSharingPaused}
           code={round.code}
         />
       </View>

@@ -1,7 +1,6 @@
 import SignalHigh from 'lucide-react-native/icons/signal';
 import SignalLow from 'lucide-react-native/icons/signal-medium';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 
 import {LiveBadge} from 'components/LiveBadge';
@@ -10,6 +9,7 @@ import {ViewerCount} from 'components/ViewerCount';
 import type {BroadcastStatus} from 'features/live/useBroadcast';
 import {translate} from 'i18n';
 import {formatDuration} from 'utils/duration';
+import {useCurrentTime} from 'utils/useCurrentTime';
 
 import {useStyles} from './styles';
 
@@ -20,11 +20,7 @@ const QUALITY_STYLES = {
 } as const;
 
 function ElapsedBadge({startedAtMs}: {startedAtMs: number}) {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useCurrentTime(1000);
   return (
     <LiveBadge
       isLarge

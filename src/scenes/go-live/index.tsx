@@ -9,7 +9,7 @@ import {translate} from 'i18n';
 import {RoundGate} from 'scenes/round/RoundGate';
 import type {SceneProps} from 'scenes/routes';
 import {useServices} from 'services';
-import {INITIAL_CAMERA_SETTINGS} from 'services/live';
+import {INITIAL_CAMERA_SETTINGS} from 'services/camera';
 import {ThemeProvider} from 'theme';
 
 import {BroadcastView} from './BroadcastView';

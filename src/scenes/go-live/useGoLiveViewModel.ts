@@ -7,14 +7,15 @@ import {useState} from 'react';
 
 import {showToast} from 'components/Toast';
 import {hasErrorCode} from 'data/api/ApiError';
-import {useRoundSync} from 'data/redux/rounds';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectSyncStatus, useRoundSync} from 'data/redux/rounds';
 import {isOnAir} from 'features/live/liveState';
 import {useBroadcast} from 'features/live/useBroadcast';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
 import {useRefreshEntitlement} from 'features/subscription';
 import {translate} from 'i18n';
-import type {CameraSession} from 'services/camera';
-import {INITIAL_CAMERA_SETTINGS, type CameraControls} from 'services/live';
+import {INITIAL_CAMERA_SETTINGS, type CameraSession} from 'services/camera';
+import type {CameraControls} from 'services/live';
 
 /** `exitAction` is the navigation that waits for the host's answer. */
 type StopRequest = {exitAction?: NavigationAction};
@@ -29,6 +30,9 @@ export function useGoLiveViewModel(session: CameraSession) {
   );
   const [isScoring, setScoring] = useState(false);
   const [stopRequest, setStopRequest] = useState<StopRequest | null>(null);
+  const isSharingPaused = useAppSelector(
+    state => selectSyncStatus(state, round.id) === 'paused',
+  );
   const isActive = isOnAir(broadcast.status);
 
   useRoundSync(round.id);
@@ -68,6 +72,7 @@ export function useGoLiveViewModel(session: CameraSession) {
     round,
     broadcast: broadcast.status,
     isActive,
+    isSharingPaused,
     match,
     controls,
     isScoring,

@@ -9,6 +9,7 @@ import {
   buildUuid,
   ROUND_ID,
 } from 'test/factories';
+import {pressButton} from 'test/pressButton';
 import {renderScene, type RenderOptions} from 'test/renderScene';
 
 const SCORED_AT_MS = Date.now() - 5000;
@@ -42,10 +43,6 @@ function renderAsViewer(overrides: Parameters<typeof buildSnapshot>[0] = {}) {
   return renderTab(
     buildSnapshot({role: 'viewer', live: buildLive('live'), ...overrides}),
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function playAt(programTimeMs: number) {

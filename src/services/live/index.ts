@@ -11,12 +11,6 @@ export type CameraControls = Pick<CameraSettings, 'facing' | 'isMuted'>;
 export const RECONNECTING_TIMEOUT_MS = 30_000;
 export const ENDED_TIMEOUT_MS = 120_000;
 
-export const INITIAL_CAMERA_SETTINGS: CameraSettings = {
-  facing: 'back',
-  isMuted: false,
-  resolution: '720p',
-};
-
 type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
 
 /** Broadcasts one round. Screens know nothing of the transport behind it. */

@@ -1,11 +1,11 @@
 import {createEmitter} from 'utils/createEmitter';
 
-import {
-  INITIAL_CAMERA_SETTINGS,
-  type CameraControls,
-  type LiveQuality,
-  type LiveServiceFactory,
-  type LiveState,
+import {INITIAL_CAMERA_SETTINGS} from '../camera';
+import type {
+  CameraControls,
+  LiveQuality,
+  LiveServiceFactory,
+  LiveState,
 } from '.';
 import {startBroadcast, type Broadcast} from './broadcast';
 
