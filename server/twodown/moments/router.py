@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Path, Request
 from fastapi.responses import FileResponse
 
 from twodown.billing.dependencies import require_entitlement
-from twodown.context import CurrentContext
+from twodown.context import CurrentContext, LimitedConcurrency
 from twodown.devices.auth import CurrentDevice
 from twodown.media.upload import describe_upload, receive_upload
 from twodown.moments import service
@@ -57,7 +57,7 @@ async def delete_moment(
     await service.delete_moment(context, device, moment_id)
 
 
-@router.get("/rounds/{code}/moments")
+@router.get("/rounds/{code}/moments", dependencies=[LimitedConcurrency])
 async def list_moments(
     context: CurrentContext,
     golf_round: RoundByCode,
