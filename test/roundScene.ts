@@ -1,7 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildSnapshot, ROUND_ID} from './factories';
 import {type RenderOptions, renderScene} from './renderScene';
+
+export {pressButton} from './pressButton';
 
 /** Matches the label of a press's row in a list of bets. */
 export const ANY_PRESS = /^(Front nine|Back nine|Total), Press, /;
@@ -19,12 +21,6 @@ export function renderRound(
     {roundId: ROUND_ID},
     {...options, rounds: [buildSnapshot(overrides)]},
   );
-}
-
-/** Waits for a button, which a sheet presents a moment later, and presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 export function openTab(name: string): void {

@@ -3,7 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {selectActiveRounds} from 'data/redux/rounds';
 
 import type {TestDataLayer} from './createTestDataLayer';
-import {pressButton} from './roundScene';
+import {pressButton} from './pressButton';
 
 /** Replaces the text of each labelled field, and waits for the form to validate it. */
 export async function fillFields(textByLabel: Record<string, string>) {

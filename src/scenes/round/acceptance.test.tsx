@@ -2,13 +2,8 @@ import {screen, within} from '@testing-library/react-native';
 
 import {ALEX, SAM} from 'test/factories';
 import {COURSES} from 'test/nassau';
-import {
-  ANY_PRESS,
-  openTab,
-  pressButton,
-  renderRound,
-  tapKeys,
-} from 'test/roundScene';
+import {pressButton} from 'test/pressButton';
+import {ANY_PRESS, openTab, renderRound, tapKeys} from 'test/roundScene';
 
 /** Returns the row of the bet whose segment, kind and holes are `name`. */
 function getBetRow(name: string) {

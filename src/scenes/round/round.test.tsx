@@ -11,7 +11,8 @@ import {
   SAM,
 } from 'test/factories';
 import {buildErrorResponse, type FakeApi} from 'test/fakeApi';
-import {pressButton, renderRound, tapKeys} from 'test/roundScene';
+import {pressButton} from 'test/pressButton';
+import {renderRound, tapKeys} from 'test/roundScene';
 
 function receiveStateEvent(fakeApi: FakeApi, fields: object) {
   act(() => fakeApi.emit({type: 'state', revision: 2, ...fields}));

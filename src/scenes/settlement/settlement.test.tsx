@@ -2,7 +2,8 @@ import {screen, waitFor, within} from '@testing-library/react-native';
 
 import {buildFinish} from 'test/buildFinish';
 import {buildRoundScore, buildSnapshot, SAM} from 'test/factories';
-import {pressButton, renderRound} from 'test/roundScene';
+import {pressButton} from 'test/pressButton';
+import {renderRound} from 'test/roundScene';
 
 // A wins the front nine and the total; B wins the back nine.
 const FINISH = buildFinish('AAHHHHHHHBHHHHHHHH');

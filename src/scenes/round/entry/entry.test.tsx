@@ -12,7 +12,8 @@ import {
   SAM,
 } from 'test/factories';
 import type {FakeApi} from 'test/fakeApi';
-import {pressButton, renderRound, tapKeys} from 'test/roundScene';
+import {pressButton} from 'test/pressButton';
+import {renderRound, tapKeys} from 'test/roundScene';
 
 const getCell = (name: RegExp) => screen.getByRole('button', {name});
 const getHoleHeading = () => screen.getByRole('heading', {name: /^Hole \d+$/});

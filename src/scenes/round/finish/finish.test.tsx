@@ -4,8 +4,9 @@ import {translate} from 'i18n';
 import {buildDuel, buildDuelRound} from 'test/duels';
 import {buildCardScores, buildSnapshot, ROUND_ID, SAM} from 'test/factories';
 import {buildErrorResponse} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {openTab, pressButton, renderRound} from 'test/roundScene';
+import {openTab, renderRound} from 'test/roundScene';
 
 // A won the front nine, and leads the back nine and the total after 15 holes.
 const FIFTEEN_HOLES = 'AHHHHHHHHAHHHHH';

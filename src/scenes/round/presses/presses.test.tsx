@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {ANY_PRESS, openTab, pressButton, renderRound} from 'test/roundScene';
+import {pressButton} from 'test/pressButton';
+import {ANY_PRESS, openTab, renderRound} from 'test/roundScene';
 
 const MANUAL_PRESS = {parentKey: 'front', startHole: 2};
 const LARGEST_TREE = {
