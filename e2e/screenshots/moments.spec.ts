@@ -3,7 +3,7 @@ import type {Page, Route} from '@playwright/test';
 import {API_URL} from '../support/addresses';
 import {startSubscribed} from '../support/billing';
 import {captureScreen, captureWatchPage} from '../support/captureScreen';
-import {installCourseCamera} from '../support/courseCamera';
+import {installDrawnCamera} from '../support/drawnCamera';
 import {expect, test as base} from '../support/fixtures';
 import {joinRound} from '../support/joinRound';
 import {CAMERA_PERMISSIONS} from '../support/live';
@@ -30,7 +30,7 @@ const LONG_CAPTION =
 const test = base.extend<{host: Page}>({
   host: async ({openPhone}, provide) => {
     const page = await openPhone(CAMERA_PERMISSIONS);
-    await installCourseCamera(page);
+    await installDrawnCamera(page);
     await startSubscribed(page);
     await setUpRound(page, {
       players: [
