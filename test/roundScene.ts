@@ -3,8 +3,6 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildSnapshot, ROUND_ID} from './factories';
 import {type RenderOptions, renderScene} from './renderScene';
 
-export {pressButton} from './pressButton';
-
 /** Matches the label of a press's row in a list of bets. */
 export const ANY_PRESS = /^(Front nine|Back nine|Total), Press, /;
 

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakePush} from 'dev/fakePush';
+import {pressButton} from 'test/pressButton';
 import {renderElement} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 
 import {PushBanner} from './PushBanner';
 

@@ -5,8 +5,8 @@ import {buildFinish} from 'test/buildFinish';
 import {buildDuel, buildDuelRound} from 'test/duels';
 import {ALEX, buildSnapshot, ROUND_ID, SAM} from 'test/factories';
 import {createFakeApi} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillFields, pressControl} from 'test/setupForm';
 
 async function renderEditRound(

@@ -4,8 +4,8 @@ import {roundArchived} from 'data/redux/rounds/archiveSlice';
 import {summarizeRound} from 'data/redux/rounds/summary';
 import {buildFinish} from 'test/buildFinish';
 import {buildSnapshot, buildUuid, ROUND_ID} from 'test/factories';
+import {pressButton} from 'test/pressButton';
 import {renderScene, type RenderOptions} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 
 function renderHome(
   overrides: Parameters<typeof buildSnapshot>[0],

@@ -3,8 +3,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {selectDisplayName} from 'data/redux/preferencesSlice';
 import {buildSnapshot, CASEY, FOUR_BALL, ROUND_CODE, SAM} from 'test/factories';
 import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillFields, pressControl} from 'test/setupForm';
 
 /** Renders Join against a server with one round, which admits every joiner. */

@@ -1,8 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {selectActiveRounds} from 'data/redux/rounds';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {
   fillFourBall,
   fillSingles,

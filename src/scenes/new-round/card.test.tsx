@@ -1,8 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillFields} from 'test/setupForm';
 
 const INDEX_ROW = 'HCP 3 1 13 5 9 17 15 7 11 8 2 18 6 10 16 4 14 12';

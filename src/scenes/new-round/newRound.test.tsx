@@ -9,8 +9,8 @@ import {
   selectSavedPlayers,
 } from 'data/redux/savedSetupSlice';
 import {buildRoundSetup} from 'test/factories';
+import {pressButton} from 'test/pressButton';
 import {renderScene, type RenderOptions} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {
   fillFields,
   fillFourBall,

@@ -2,8 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildSnapshot, ROUND_CODE} from 'test/factories';
 import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton, renderRound} from 'test/roundScene';
+import {renderRound} from 'test/roundScene';
 
 const getStrangerSnapshot = () => buildSnapshot({membership: null});
 

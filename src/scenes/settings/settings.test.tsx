@@ -16,8 +16,8 @@ import {
 } from 'data/redux/savedSetupSlice';
 import {buildSnapshot} from 'test/factories';
 import {failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {fillFields, pressControl} from 'test/setupForm';
 
 function renderSettings() {

@@ -10,8 +10,8 @@ import {
   SAM,
 } from 'test/factories';
 import {buildErrorResponse, failWithNetworkError} from 'test/fakeApi';
+import {pressButton} from 'test/pressButton';
 import {renderScene} from 'test/renderScene';
-import {pressButton} from 'test/roundScene';
 import {pressControl} from 'test/setupForm';
 
 const LINK = `https://twodown.test/r/${ROUND_CODE}`;
