@@ -10,7 +10,9 @@ export function createEmitter<Value>(): Emitter<Value> {
     emit: value => listeners.forEach(listener => listener(value)),
     subscribe(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

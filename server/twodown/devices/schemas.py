@@ -8,7 +8,7 @@ from twodown.schemas import Printable, Schema, constrain_text
 
 class DeviceCreate(Schema):
     hardware_id: Annotated[str, constrain_text(200), Printable] | None = Field(
-        None, description="The id from react-native-device-info. Browsers send none."
+        None, description="The id from react-native-device-info. A browser sends a random one."
     )
 
 

@@ -22,7 +22,7 @@ class LiveSessionEndedError(ApiError):
 class InvalidSegmentError(ApiError):
     status_code = 422
     code = "invalid_segment"
-    message = "file is not an MP4 or QuickTime video in H.264 or HEVC"
+    message = "file is not an MP4 or QuickTime video in H.264, HEVC or MPEG-4"
 
 
 class StreamNotFoundError(ApiError):
