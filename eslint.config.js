@@ -43,6 +43,8 @@ module.exports = [
       'server/',
       'build/',
       '.cache/',
+      'screenshots/',
+      'test-results/',
       '**/*.generated.ts',
     ],
   },
