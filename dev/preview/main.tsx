@@ -8,5 +8,8 @@ if (!container) {
   throw new Error('index.html has no element with id "root"');
 }
 
+// A phone has its fonts offline too.
+document.fonts.forEach(font => font.load());
+
 const services = createPreviewServices(import.meta.env.VITE_SERVER_URL);
 createRoot(container).render(<App services={services} />);

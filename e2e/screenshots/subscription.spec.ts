@@ -107,8 +107,12 @@ test('the plan in Settings', async ({openPhone}) => {
   await captureSettings(page, 'active', /Renews/);
 });
 
-test('terms and privacy', async ({openBrowser}) => {
+test('terms and privacy', async ({openBrowser, theme}) => {
   const page = await openBrowser();
+  await page.goto(API_URL);
+  if (theme === 'sunlight') {
+    await page.getByRole('button', {name: 'Use the Sunlight theme'}).click();
+  }
   for (const name of ['terms', 'privacy']) {
     await page.goto(`${API_URL}/${name}`);
     await captureWatchPage(page, name);

@@ -1,11 +1,15 @@
 .chat {
   display: flex;
-  height: clamp(320px, 100dvh - 264px, 640px);
+  height: clamp(320px, 100dvh - 264px - var(--banner-height, 0px), 640px);
   flex-direction: column;
   overflow: hidden;
   border: 1px solid var(--border);
   border-radius: var(--radius-card);
   background: var(--card);
+}
+
+.round:has(#connection:not(:empty)) .chat {
+  --banner-height: 48px;
 }
 
 /* The reversed column keeps the scroll position at the newest message. */
@@ -87,6 +91,6 @@
 
 @media (min-width: 900px) {
   .chat {
-    height: clamp(320px, 100dvh - 340px, 640px);
+    height: clamp(320px, 100dvh - 340px - var(--banner-height, 0px), 640px);
   }
 }

@@ -15,6 +15,9 @@ import {memoByValue} from 'utils/memoByValue';
 
 import {useStyles} from './styles';
 
+// Keeps a minus sign on the same line as its amount.
+const WORD_JOINER = '\u2060';
+
 const GRADIENTS = {
   A: {from: 'sideADeep', to: 'sideA'},
   B: {from: 'sideB', to: 'sideBDeep'},
@@ -46,7 +49,7 @@ const SidePanel = memoByValue(function SidePanelView({
         variant="micro"
         color="onFill"
         align={isRight ? 'right' : undefined}>
-        {net}
+        {net.replace('−', `−${WORD_JOINER}`)}
       </Text>
     </View>
   );

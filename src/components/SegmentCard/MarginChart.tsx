@@ -40,6 +40,7 @@ export function MarginChart({result, segment}: Props) {
             <View style={[styles.hole, outcome && styles[outcome]]}>
               <Text
                 variant="micro"
+                maxFontSizeMultiplier={1}
                 color={outcome ? 'onFill' : 'textSecondary'}
                 style={styles.holeNumber}>
                 {hole}

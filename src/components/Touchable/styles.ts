@@ -2,5 +2,5 @@ import {createStyles} from 'theme';
 
 export const useStyles = createStyles(() => ({
   pressed: {opacity: 0.65},
-  disabled: {opacity: 0.4},
+  disabled: {opacity: 0.55},
 }));

@@ -11,7 +11,7 @@ import type {Match} from './types';
 const MAX_LISTED_NAMES = 2;
 
 export type ScoreboardSide = {
-  /** "Maya · Theo", or "Team Maya" for a larger side. */
+  /** "Maya · Theo", or "Maya’s team" for a larger side. */
   names: string;
   /** The parts of `names`, for a layout that wraps between them. */
   nameList: string[];

@@ -6,7 +6,8 @@ export const camera = {
   },
   unavailable: {
     title: 'The camera won’t start',
-    message: 'Another app may be using it. Close that app and try again.',
+    message:
+      'Another app may be using it. Close that app, then open this screen again.',
   },
   openSettings: 'Open Settings',
   flip: 'Flip camera',

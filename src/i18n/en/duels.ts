@@ -2,7 +2,7 @@ export const duels = {
   title: 'Duels',
   create: 'Create Duel',
   join: 'Join Duel',
-  terms: '%{format} · %{stake} Nassau',
+  terms: '%{stake} Nassau · %{format}',
   deleteWarning: 'Its duel becomes void, unless it has already been settled.',
   endEarlyWarning: 'The duel’s unfinished bets are void, whichever you choose.',
   editNote:

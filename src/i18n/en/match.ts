@@ -4,7 +4,7 @@ export const match = {
   segments: {front: 'Front nine', back: 'Back nine', total: 'Total'},
   shortSegments: {front: 'Front', back: 'Back', total: 'Total'},
   even: 'Even',
-  team: 'Team %{name}',
+  team: '%{name}’s team',
 
   holes: {one: 'Hole %{ranges}', other: 'Holes %{ranges}'},
   unscored: '%{holes} unscored',

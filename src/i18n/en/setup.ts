@@ -87,7 +87,7 @@ export const setup = {
     autoPressTotalOn: 'As well as the two nines',
     autoPressTotalOff: 'Only the nines are pressed',
     allowance: 'Handicap allowance',
-    allowanceHint: '%{percent}% is usual for 4-Ball',
+    allowanceHint: '4-Ball is usually %{percent}%',
     allowanceSingles: 'Always full handicaps in Singles',
     percent: '%{percent}%',
     playersMayScore: 'Players may enter scores',

@@ -27,7 +27,8 @@ export const subscription = {
   awaitingApproval: 'Waiting for approval',
   confirmPurchase: 'Confirm purchase',
   restore: 'Restore',
-  trialTerms: 'Then %{price} %{period}, auto-renewing.\nCancel at any time.',
+  trialTerms:
+    '%{days} days free, then %{price} %{period}.\nAuto-renews. Cancel at any time.',
   paidTerms: '%{price} %{period}, auto-renewing.\nCancel at any time.',
   terms: 'Terms',
   privacy: 'Privacy',

@@ -43,6 +43,7 @@ function formatRenewalTerms(plan: Plan): string {
   return translate(
     plan.trialDays ? 'subscription.trialTerms' : 'subscription.paidTerms',
     {
+      days: plan.trialDays ?? 0,
       price: plan.displayPrice,
       period: translate(`subscription.periods.${plan.id}`),
     },

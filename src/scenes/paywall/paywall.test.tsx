@@ -59,7 +59,9 @@ describe('the offer', () => {
 
     fireEvent.press(await screen.findByRole('radio', {name: /Monthly/}));
 
-    expect(screen.getByText(/^Then \$4.99 a month/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^14 days free, then \$4.99 a month/),
+    ).toBeOnTheScreen();
   });
 
   it('shows the trial to an eligible user', async () => {

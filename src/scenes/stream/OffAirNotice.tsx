@@ -3,7 +3,9 @@ import Radio from 'lucide-react-native/icons/radio';
 import {ScrollView, View} from 'react-native';
 
 import {EmptyState} from 'components/EmptyState';
+import {Scoreboard} from 'components/Scoreboard';
 import {useBottomPadding} from 'components/Screen/useBottomPadding';
+import type {Match} from 'features/match';
 import {translate} from 'i18n';
 
 import {GoLiveButton} from './GoLiveButton';
@@ -11,12 +13,13 @@ import {useStyles} from './styles';
 
 type Props = {
   status: 'idle' | 'ended';
+  match: Match;
   isFinished: boolean;
   /** Set for a host who can go live. */
   onGoLive?: () => void;
 };
 
-export function OffAirNotice({status, isFinished, onGoLive}: Props) {
+export function OffAirNotice({status, match, isFinished, onGoLive}: Props) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const key = onGoLive
@@ -24,6 +27,8 @@ export function OffAirNotice({status, isFinished, onGoLive}: Props) {
     : (`live.status.${isFinished ? 'finished' : status}` as const);
   return (
     <View style={[styles.tab, {paddingBottom}]}>
+      {/* The round hides its own scoreboard on this tab once it has had a stream. */}
+      {status === 'ended' && <Scoreboard match={match} />}
       <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <EmptyState
           icon={status === 'idle' && !isFinished ? Radio : Flag}

@@ -24,6 +24,7 @@ export function StreamTab({roundId, isActive}: Props) {
     return (
       <OffAirNotice
         status={status}
+        match={viewModel.match}
         isFinished={viewModel.isFinished}
         onGoLive={viewModel.goLive}
       />

@@ -2,7 +2,7 @@ import {createStyles, radius, spacing} from 'theme';
 
 export const useStyles = createStyles(({colors}) => ({
   notice: {
-    maxHeight: 116,
+    maxHeight: 140,
     flexDirection: 'row',
     borderRadius: radius.control,
     backgroundColor: colors.goldTint,
