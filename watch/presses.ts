@@ -59,19 +59,33 @@ function createBetTrees(match: Match): Map<string, HTMLElement> {
   return itemsByKey;
 }
 
-export const mountPresses: MountTab = ({panel}) => ({
-  update({match}) {
-    const itemsByKey = createBetTrees(match);
-    setChildren(
-      panel,
-      ...SEGMENTS.map(segment =>
-        createElement(
-          'section',
-          'card',
-          createElement('h2', 'overline', matchStrings.segments[segment]),
-          createElement('ul', 'bet-tree', itemsByKey.get(segment)),
-        ),
-      ),
-    );
-  },
-});
+function createSegmentCards(match: Match): HTMLElement[] {
+  const itemsByKey = createBetTrees(match);
+  return SEGMENTS.map(segment =>
+    createElement(
+      'section',
+      'card',
+      createElement('h2', 'overline', matchStrings.segments[segment]),
+      createElement('ul', 'bet-tree', itemsByKey.get(segment)),
+    ),
+  );
+}
+
+export const mountPresses: MountTab = ({panel}) => {
+  let latestMatch: Match | undefined;
+
+  // A hidden tree is not drawn: it can hold hundreds of bets.
+  function renderIfShown() {
+    if (latestMatch && !panel.hidden) {
+      setChildren(panel, ...createSegmentCards(latestMatch));
+    }
+  }
+
+  return {
+    update({match}) {
+      latestMatch = match;
+      renderIfShown();
+    },
+    setActive: renderIfShown,
+  };
+};

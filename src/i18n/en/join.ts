@@ -1,7 +1,8 @@
 export const join = {
   title: 'Join Round',
   headline: 'Got a code?',
-  intro: 'Type it, or paste the link. You don’t need an account to play or watch.',
+  intro:
+    'Type it, or paste the link. You don’t need an account to play or watch.',
   code: 'Code',
   paste: 'Paste',
   codeErrors: {
