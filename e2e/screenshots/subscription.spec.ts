@@ -20,7 +20,7 @@ type PaywallState = {
 const START_TRIAL = 'Start free trial';
 
 const PAYWALL_STATES: PaywallState[] = [
-  {name: 'trial', expectedText: /14 days free/},
+  {name: 'trial', expectedText: /First 14 days free/},
   {
     name: 'trial-used',
     store: {entitlement: 'expired'},
