@@ -1,4 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {delay} from 'utils/delay';
 
 import {buildSnapshot, ROUND_ID} from './factories';
 import {type RenderOptions, renderScene} from './renderScene';
@@ -25,9 +27,15 @@ export function openTab(name: string): void {
   fireEvent.press(screen.getByRole('tab', {name}));
 }
 
+/** A score is saved in the task after its tap. */
+export function waitForSave(): Promise<void> {
+  return act(() => delay(0));
+}
+
 /** Taps keys of the entry panel by their labels, such as "Alex 4". */
-export function tapKeys(...names: string[]): void {
+export async function tapKeys(...names: string[]): Promise<void> {
   for (const name of names) {
     fireEvent.press(screen.getByRole('radio', {name}));
+    await waitForSave();
   }
 }

@@ -7,24 +7,26 @@ import {BetStatusPill} from 'components/BetStatusPill';
 import {Text} from 'components/Text';
 import type {Bet} from 'domain/nassau';
 import {formatBetPayout, formatBetProgress, type Match} from 'features/match';
+import {memoByValue} from 'utils/memoByValue';
 
 import {useStyles} from './styles';
 
-const BetRow = memo(function BetRowView({
+const BetRow = memoByValue(function BetRowView({
   bet,
-  match,
+  earlyEnd,
+  payout,
 }: {
   bet: Bet;
-  match: Match;
+  earlyEnd: Match['earlyEnd'];
+  payout: string | null;
 }) {
   const styles = useStyles();
-  const payout = formatBetPayout(bet, match);
   return (
     <View style={styles.row}>
       <View accessible style={styles.texts}>
         <BetTitle bet={bet} />
         <Text variant="caption" color="textSecondary">
-          {formatBetProgress(bet, match.earlyEnd)}
+          {formatBetProgress(bet, earlyEnd)}
           {payout && ' · '}
           {payout && (
             <Text
@@ -48,7 +50,13 @@ export const BetList = memo(function BetListView({match, ...frame}: Props) {
     <BetSections
       {...frame}
       bets={match.result.bets}
-      renderBet={bet => <BetRow bet={bet} match={match} />}
+      renderBet={bet => (
+        <BetRow
+          bet={bet}
+          earlyEnd={match.earlyEnd}
+          payout={formatBetPayout(bet, match)}
+        />
+      )}
     />
   );
 });

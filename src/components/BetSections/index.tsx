@@ -95,8 +95,8 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
       tabIndex={0}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={14}
-      maxToRenderPerBatch={6}
+      initialNumToRender={10}
+      maxToRenderPerBatch={2}
       windowSize={5}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.listHeader}

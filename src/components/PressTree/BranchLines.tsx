@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import Svg, {Circle, Line, Path} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
 
 import type {Branches} from 'features/match';
 import {useTheme} from 'theme';
@@ -8,6 +8,8 @@ import {NODE_GUTTER, NODE_Y, useStyles} from './styles';
 
 const NODE_RADIUS = 3;
 const STROKE_WIDTH = 1.5;
+// Below the bottom of any row, which clips the line.
+const BOTTOM_Y = 1000;
 
 type Props = Branches & {depth: number; indent: number};
 
@@ -26,6 +28,11 @@ export function BranchLines({
   const parentX = getX(depth - 1);
   const bend = Math.min(indent, 10);
   const elbow = `M${parentX} 0V${NODE_Y - bend}q0 ${bend} ${bend} ${bend}H${x}`;
+  const lines = [
+    ...continuingDepths.map(lineDepth => `M${getX(lineDepth)} 0V${BOTTOM_Y}`),
+    depth > 0 ? elbow : '',
+    hasPresses ? `M${x} ${NODE_Y}V${BOTTOM_Y}` : '',
+  ];
   return (
     <View aria-hidden style={styles.branches}>
       <Svg
@@ -35,17 +42,7 @@ export function BranchLines({
         stroke={colors.gold}
         strokeWidth={STROKE_WIDTH}
         strokeOpacity={0.55}>
-        {continuingDepths.map(lineDepth => (
-          <Line
-            key={lineDepth}
-            x1={getX(lineDepth)}
-            x2={getX(lineDepth)}
-            y1={0}
-            y2="100%"
-          />
-        ))}
-        {depth > 0 && <Path d={elbow} />}
-        {hasPresses && <Line x1={x} x2={x} y1={NODE_Y} y2="100%" />}
+        <Path d={lines.join('')} />
         <Circle cx={x} cy={NODE_Y} r={NODE_RADIUS} fill={colors.gold} />
       </Svg>
     </View>

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
-import {memo} from 'react';
 import {View} from 'react-native';
 
 import {BetTitle} from 'components/BetSections/BetTitle';
@@ -18,8 +17,8 @@ import {
   type Match,
 } from 'features/match';
 import {translate} from 'i18n';
+import {memoByValue} from 'utils/memoByValue';
 
-import type {PressControls} from '.';
 import {BranchLines} from './BranchLines';
 import {NODE_GUTTER, useStyles} from './styles';
 
@@ -28,15 +27,18 @@ type Props = {
   earlyEnd: Match['earlyEnd'];
   branches: Branches | undefined;
   indent: number;
-  controls: PressControls | undefined;
+  /** Each of these two is shown only when given. */
+  onPress?: (bet: Bet) => void;
+  onCancel?: (bet: Bet) => void;
 };
 
-export const PressRow = memo(function PressRowView({
+export const PressRow = memoByValue(function PressRowView({
   bet,
   earlyEnd,
   branches,
   indent,
-  controls,
+  onPress,
+  onCancel,
 }: Props) {
   const styles = useStyles();
   const details = [
@@ -57,25 +59,25 @@ export const PressRow = memo(function PressRowView({
           <View style={styles.title}>
             <BetTitle bet={bet} />
           </View>
-          {controls?.canPress(bet) && (
+          {onPress && (
             <IconButton
               icon={Zap}
               color="gold"
               label={translate('match.bet.pressAction', {
                 bet: formatBetName(bet),
               })}
-              onPress={() => controls.onPress(bet)}
+              onPress={() => onPress(bet)}
               style={styles.action}
             />
           )}
-          {controls?.canCancel(bet) && (
+          {onCancel && (
             <IconButton
               icon={X}
               color="textSecondary"
               label={translate('match.bet.cancelAction', {
                 bet: formatBetName(bet),
               })}
-              onPress={() => controls.onCancel(bet)}
+              onPress={() => onCancel(bet)}
               style={styles.action}
             />
           )}

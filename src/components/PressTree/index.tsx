@@ -53,7 +53,8 @@ export const PressTree = memo(function PressTreeList({
           earlyEnd={match.earlyEnd}
           branches={branchesByKey.get(bet.key)}
           indent={indents[bet.segment]}
-          controls={controls}
+          onPress={controls?.canPress(bet) ? controls.onPress : undefined}
+          onCancel={controls?.canCancel(bet) ? controls.onCancel : undefined}
         />
       )}
     />

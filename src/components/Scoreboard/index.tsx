@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 
 import {Gradient} from 'components/Gradient';
@@ -93,7 +92,5 @@ type Props = {
 
 /** The broadcast scoreboard: a side at each end and the 18-hole bet between them. */
 export function Scoreboard({match, isCompact}: Props) {
-  // A tapped score paints first, and the board a frame later.
-  const deferredMatch = useDeferredValue(match);
-  return <Board {...getScoreboard(deferredMatch)} isCompact={isCompact} />;
+  return <Board {...getScoreboard(match)} isCompact={isCompact} />;
 }

@@ -46,8 +46,7 @@ export const PlayerRow = memoByValue(function PlayerRowView({
         <ScoreCell
           key={index}
           {...cell}
-          playerId={player.id}
-          side={player.team}
+          player={player}
           onPress={onCellPress}
         />
       ))}

@@ -2,8 +2,12 @@ import {memo} from 'react';
 import {View} from 'react-native';
 
 import {Text} from 'components/Text';
-import type {Side} from 'domain/nassau';
-import type {ScorecardCell} from 'features/match';
+import {
+  describeScore,
+  type MatchPlayer,
+  type ScorecardCell,
+} from 'features/match';
+import {useTappedScore} from 'features/scoring/tappedScore';
 
 import {GridCell} from './GridCell';
 import {useStyles} from './styles';
@@ -16,31 +20,28 @@ const MARKS = {
 } as const;
 
 type Props = ScorecardCell & {
-  playerId: string;
-  side: Side;
+  player: MatchPlayer;
   onPress?: (playerId: string, hole: number) => void;
 };
 
 /** A gross with its par mark, a dot per stroke and the net. */
 export const ScoreCell = memo(function ScoreCellView({
-  playerId,
-  side,
-  hole,
-  text,
-  mark,
-  strokeCount,
-  net,
-  isWinner,
-  spokenText,
+  player,
   onPress,
+  ...cell
 }: Props) {
   const styles = useStyles();
+  const {hole, strokeCount, isWinner} = cell;
+  const tappedScore = useTappedScore({playerId: player.id, hole});
+  const {text, mark, net, spokenText} = tappedScore
+    ? describeScore(player, cell, tappedScore)
+    : cell;
   const {shape, isDouble} = mark ? MARKS[mark] : {shape: null, isDouble: false};
   return (
     <GridCell
       label={spokenText}
-      onPress={onPress && (() => onPress(playerId, hole))}
-      style={[styles.cell, isWinner && styles[`winner${side}`]]}>
+      onPress={onPress && (() => onPress(player.id, hole))}
+      style={[styles.cell, isWinner && styles[`winner${player.team}`]]}>
       {shape && <View style={[styles.mark, styles[shape]]} />}
       {shape && isDouble && (
         <View style={[styles.mark, styles[shape], styles.innerMark]} />

@@ -13,11 +13,11 @@ function getTeamCell(
   {result}: Match,
   side: Side,
   group: string,
-  hole: number,
+  {number: hole, par}: Hole,
 ): ScorecardCell {
   const score = result.sideScores[side][hole - 1];
   const isWinner = result.holeResults[hole - 1] === side;
-  const cell = {hole, mark: null, strokeCount: 0, net: null, isWinner};
+  const cell = {hole, par, mark: null, strokeCount: 0, net: null, isWinner};
   if (!score) {
     return {
       ...cell,
@@ -75,7 +75,7 @@ export function getTeamCard(
     return {
       player: {id: side, name, team: side},
       shortName: name,
-      cells: holes.map(({number}) => getTeamCell(match, side, name, number)),
+      cells: holes.map(hole => getTeamCell(match, side, name, hole)),
       nineTotal: formatNetTotal(match, side, holes),
       roundTotal: '',
     };

@@ -20,15 +20,19 @@ export type Card = {holes: readonly Hole[]; scores: readonly Score[]};
 
 export type ScoreMark = 'doubleCircle' | 'circle' | 'square' | 'doubleSquare';
 
-export type ScorecardCell = {
+type CellTerms = {
   hole: number;
+  par: number;
+  strokeCount: number;
+  isWinner: boolean;
+};
+
+export type ScorecardCell = CellTerms & {
   /** The gross, "X" for a pick-up, or empty. */
   text: string;
   mark: ScoreMark | null;
-  strokeCount: number;
   /** Null unless strokes make it differ from the gross. */
   net: number | null;
-  isWinner: boolean;
   spokenText: string;
 };
 
@@ -83,25 +87,16 @@ function formatTotal(scores: readonly Score[]): string {
   return scores.some(score => score.isPickedUp) ? `${sum}+` : String(sum);
 }
 
-function getCell(
-  {result}: Match,
+/** Returns the parts of `cell` that show `score`. */
+export function describeScore(
   player: MatchPlayer,
-  hole: Hole,
-  score: Score | undefined,
-): ScorecardCell {
-  const index = hole.number - 1;
+  {hole, par, strokeCount, isWinner}: CellTerms,
+  score: Pick<Score, 'gross' | 'isPickedUp'> | undefined,
+): Omit<ScorecardCell, keyof CellTerms> {
   const gross = score?.gross ?? null;
-  const strokeCount = result.strokesByPlayer[player.id]?.[index] ?? 0;
   const net = gross !== null && strokeCount > 0 ? gross - strokeCount : null;
-  const countedIds = result.sideScores[player.team][index]?.countedPlayerIds;
-  const isWinner =
-    result.holeResults[index] === player.team &&
-    Boolean(countedIds?.includes(player.id));
   const spokenParts = [
-    interpolate(strings.card.spokenCell, {
-      name: player.name,
-      hole: hole.number,
-    }),
+    interpolate(strings.card.spokenCell, {name: player.name, hole}),
     score?.isPickedUp
       ? strings.card.spokenPickedUp
       : String(gross ?? strings.card.spokenEmpty),
@@ -110,14 +105,30 @@ function getCell(
     isWinner && strings.card.spokenWinner,
   ];
   return {
-    hole: hole.number,
     text: score?.isPickedUp ? strings.card.pickedUp : String(gross ?? ''),
-    mark: gross === null ? null : getScoreMark(gross - hole.par),
-    strokeCount,
+    mark: gross === null ? null : getScoreMark(gross - par),
     net,
-    isWinner,
     spokenText: spokenParts.filter(Boolean).join(', '),
   };
+}
+
+function getCell(
+  {result}: Match,
+  player: MatchPlayer,
+  {number, par}: Hole,
+  score: Score | undefined,
+): ScorecardCell {
+  const index = number - 1;
+  const countedIds = result.sideScores[player.team][index]?.countedPlayerIds;
+  const terms = {
+    hole: number,
+    par,
+    strokeCount: result.strokesByPlayer[player.id]?.[index] ?? 0,
+    isWinner:
+      result.holeResults[index] === player.team &&
+      Boolean(countedIds?.includes(player.id)),
+  };
+  return {...terms, ...describeScore(player, terms, score)};
 }
 
 function getMatchCell(hole: number, margin: number | null): MatchCell {

@@ -132,9 +132,9 @@ describe('while live', () => {
 
     fireEvent.press(await screen.findByRole('radio', {name: 'Alex 3'}));
     fireEvent.press(screen.getByRole('radio', {name: 'Sam 5'}));
-    expect(screen.getByText(/Alex wins hole 3/)).toBeOnTheScreen();
     await advanceSeconds(10);
 
+    expect(screen.getByText(/Alex wins hole 3/)).toBeOnTheScreen();
     expect(files.uploads.length).toBeGreaterThan(1);
   });
 

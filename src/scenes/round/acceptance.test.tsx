@@ -46,7 +46,7 @@ describe('acceptance check 1: stroke allocation', () => {
 describe('acceptance check 2: Standard auto-press', () => {
   async function winSecondHole() {
     await renderRound({holeWinners: 'A', autoPressMode: 'standard'});
-    tapKeys('Alex 4', 'Sam 5');
+    await tapKeys('Alex 4', 'Sam 5');
   }
 
   it('opens one press, on the front nine over holes 3–9', async () => {
@@ -78,7 +78,7 @@ it('acceptance check 3: Degenerate presses the base bet and its press on one hol
     autoPressTotal: false,
   });
 
-  tapKeys('Alex 4', 'Sam 5');
+  await tapKeys('Alex 4', 'Sam 5');
   openTab('Presses');
 
   expect(

@@ -74,7 +74,7 @@ describe('a player', () => {
     );
     fakeApi.on('GET /rounds/:code', () => buildSnapshot({role: 'player'}));
 
-    tapKeys('Sam 5');
+    await tapKeys('Sam 5');
 
     expect(
       await screen.findByText('Your score on hole 1 was not saved'),
@@ -131,7 +131,7 @@ describe('the host', () => {
     const {setNetworkConnected} = await renderRound();
     act(() => setNetworkConnected(false));
 
-    tapKeys('Alex 5');
+    await tapKeys('Alex 5');
 
     expect(screen.getByText('Offline – syncing later')).toBeVisible();
     expect(screen.getByLabelText(/^Alex, hole 1, 5/)).toBeVisible();
@@ -150,7 +150,7 @@ describe('the host', () => {
     fakeApi.on('PUT /rounds/:id/scores', () =>
       buildErrorResponse(404, 'round_not_found'),
     );
-    tapKeys('Alex 5');
+    await tapKeys('Alex 5');
 
     await pressButton(/Sharing paused/);
     await pressButton('Share as a new round');

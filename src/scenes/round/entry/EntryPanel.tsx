@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 
 import {getAvailablePresses} from 'domain/nassau';
@@ -32,8 +32,7 @@ export function EntryPanel({entry, onFinish}: Props) {
   const [isChoosingPress, setChoosingPress] = useState(false);
   const choosePress = useCallback(() => setChoosingPress(true), []);
 
-  const editDescription = useDeferredValue(entry.editDescription);
-
+  const {editDescription} = entry;
   const hole = round.holes.find(({number}) => number === entry.shownHole);
   const skipped = findSkippedScores(round.scores, match, entry.shownHole);
   const isHost = round.role === 'host';
@@ -92,7 +91,7 @@ export function EntryPanel({entry, onFinish}: Props) {
                 })}
                 player={player}
                 shortName={getShortName(player, match.players)}
-                par={hole.par}
+                hole={hole}
                 strokeCount={
                   match.result.strokesByPlayer[player.id]?.[hole.number - 1] ??
                   0

@@ -1,45 +1,28 @@
 import {memo} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Density} from 'components/ScorecardGrid';
 import {Text} from 'components/Text';
-import {formatStrokeCount, type MatchPlayer} from 'features/match';
-import type {CellValue} from 'features/scoring/cells';
-import {translate} from 'i18n';
-import {useStableCallback} from 'utils/useStableCallback';
+import {formatStrokeCount} from 'features/match';
 
-import {ScoreKey, type KeyValue} from './ScoreKey';
+import {PlayerKeys, type PlayerKeysProps} from './PlayerKeys';
 import {useStyles} from './styles';
 
-const PAR_OFFSETS = [-1, 0, 1, 2];
-const WIDE_PAR_OFFSETS = [...PAR_OFFSETS, 3];
-const MIN_WIDE_WIDTH = 410;
-
-type Props = CellValue & {
-  player: MatchPlayer;
+type Props = PlayerKeysProps & {
   shortName: string;
-  par: number;
   strokeCount: number;
   density: Density;
-  onKeyPress: (playerId: string, value: KeyValue) => void;
 };
 
-/** One player's likely scores on a hole, at one tap each. */
+/** A player's name and strokes on a hole, beside the keys. */
 export const KeyRow = memo(function KeyRowView({
-  player: {id, name, team},
   shortName,
-  par,
   strokeCount,
-  gross,
-  isPickedUp,
   density,
-  onKeyPress,
+  ...keysProps
 }: Props) {
   const styles = useStyles();
-  const {width} = useWindowDimensions();
-  const offsets = width >= MIN_WIDE_WIDTH ? WIDE_PAR_OFFSETS : PAR_OFFSETS;
-  const hasOtherGross = gross !== null && !offsets.includes(gross - par);
-  const onPress = useStableCallback((value: KeyValue) => onKeyPress(id, value));
+  const {name, team} = keysProps.player;
   return (
     <View
       role="radiogroup"
@@ -62,38 +45,7 @@ export const KeyRow = memo(function KeyRowView({
           </View>
         )}
       </View>
-      {offsets.map(offset => (
-        <ScoreKey
-          key={offset}
-          value={par + offset}
-          text={String(par + offset)}
-          label={`${name} ${par + offset}`}
-          side={team}
-          isSelected={gross === par + offset}
-          isPar={offset === 0}
-          onPress={onPress}
-        />
-      ))}
-      <ScoreKey
-        value="pickedUp"
-        text={translate('match.card.pickedUp')}
-        label={translate('round.entry.pickedUp', {name})}
-        side={team}
-        isSelected={isPickedUp}
-        onPress={onPress}
-      />
-      <ScoreKey
-        value="more"
-        text={hasOtherGross ? String(gross) : null}
-        label={
-          hasOtherGross
-            ? translate('round.entry.moreWithGross', {name, gross})
-            : translate('round.entry.more', {name})
-        }
-        side={team}
-        isSelected={hasOtherGross}
-        onPress={onPress}
-      />
+      <PlayerKeys {...keysProps} />
     </View>
   );
 });

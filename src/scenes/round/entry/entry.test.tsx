@@ -1,8 +1,8 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {trigger} from 'react-native-haptic-feedback';
 
 import type {RoundScore} from 'data/api/types';
-import {selectSyncStatus} from 'data/redux/rounds';
+import {selectRound, selectSyncStatus} from 'data/redux/rounds';
 import {
   ALEX,
   buildRoundScore,
@@ -13,7 +13,7 @@ import {
 } from 'test/factories';
 import type {FakeApi} from 'test/fakeApi';
 import {pressButton} from 'test/pressButton';
-import {renderRound, tapKeys} from 'test/roundScene';
+import {renderRound, tapKeys, waitForSave} from 'test/roundScene';
 
 const getCell = (name: RegExp) => screen.getByRole('button', {name});
 const getHoleHeading = () => screen.getByRole('heading', {name: /^Hole \d+$/});
@@ -35,16 +35,49 @@ describe('the entry panel', () => {
   it("moves to the next hole after a foursome's four taps", async () => {
     await renderRound(FOUR_BALL);
 
-    tapKeys('Alex 5', 'Jordan 6', 'Sam 4', 'Casey 7');
+    await tapKeys('Alex 5', 'Jordan 6', 'Sam 4', 'Casey 7');
 
     expect(getHoleHeading()).toHaveTextContent('Hole 2');
     expect(screen.getByText('Sam & Casey win hole 1')).toBeVisible();
   });
 
+  it('shows a tapped score in the card before it is saved', async () => {
+    const {getState} = await renderRound();
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Alex 5'}));
+
+    expect(getCell(/^Alex, hole 1, 5/)).toBeVisible();
+    expect(selectRound(getState(), ROUND_ID)?.scores).toEqual([]);
+    await waitForSave();
+  });
+
+  it('keeps the later of two taps made before either is saved', async () => {
+    const {getState} = await renderRound({scores: [{gross: 4}]});
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Alex 5'}));
+    await tapKeys('Alex 4');
+
+    expect(selectRound(getState(), ROUND_ID)?.scores).toMatchObject([
+      {gross: 4},
+    ]);
+  });
+
+  it('saves a score whose screen closes straight after the tap', async () => {
+    const {getState} = await renderRound();
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Alex 5'}));
+    screen.unmount();
+    await waitForSave();
+
+    expect(selectRound(getState(), ROUND_ID)?.scores).toMatchObject([
+      {gross: 5},
+    ]);
+  });
+
   it('names the press that a hole opened', async () => {
     await renderRound({holeWinners: 'A', autoPressMode: 'standard'});
 
-    tapKeys('Alex 4', 'Sam 5');
+    await tapKeys('Alex 4', 'Sam 5');
 
     expect(screen.getByText('Press opens · Front, Holes 3–9')).toBeVisible();
   });
@@ -53,7 +86,7 @@ describe('the entry panel', () => {
     await renderRound();
     jest.mocked(trigger).mockClear();
 
-    tapKeys('Alex 5');
+    await tapKeys('Alex 5');
 
     expect(trigger).toHaveBeenCalledWith('impactLight');
   });
@@ -61,19 +94,30 @@ describe('the entry panel', () => {
   it('records a pick-up, which loses the hole', async () => {
     await renderRound();
 
-    tapKeys('Alex picked up', 'Sam 7');
+    await tapKeys('Alex picked up', 'Sam 7');
 
     expect(screen.getByText('Sam wins hole 1')).toBeVisible();
   });
 
   it('returns to the hole without its last score on Undo', async () => {
     await renderRound();
-    tapKeys('Alex 5', 'Sam 6');
+    await tapKeys('Alex 5', 'Sam 6');
 
     await pressButton('Undo');
+    await waitForSave();
 
     expect(getHoleHeading()).toHaveTextContent('Hole 1');
     expect(getCell(/^Sam, hole 1, no score/)).toBeVisible();
+  });
+
+  it('offers no Undo of an Undo', async () => {
+    await renderRound();
+    await tapKeys('Alex 5', 'Sam 6');
+
+    await pressButton('Undo');
+    await waitForSave();
+
+    expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
   });
 
   it('withdraws Undo once another phone overwrites that score', async () => {
@@ -82,7 +126,7 @@ describe('the entry panel', () => {
       ...(body as object),
       revision: 1,
     }));
-    tapKeys('Sam 6');
+    await tapKeys('Sam 6');
     await waitFor(() =>
       expect(selectSyncStatus(getState(), ROUND_ID)).toBe('synced'),
     );
@@ -95,7 +139,7 @@ describe('the entry panel', () => {
 
   it('moves on when another phone completes the hole', async () => {
     const {fakeApi} = await renderRound();
-    tapKeys('Alex 5');
+    await tapKeys('Alex 5');
 
     receiveScore(fakeApi, {playerId: SAM.id});
 
@@ -104,7 +148,7 @@ describe('the entry panel', () => {
 
   it('stays on a half-scored hole when another phone starts the next', async () => {
     const {fakeApi} = await renderRound();
-    tapKeys('Alex 5');
+    await tapKeys('Alex 5');
 
     receiveScore(fakeApi, {playerId: SAM.id, hole: 2});
 
@@ -113,7 +157,7 @@ describe('the entry panel', () => {
 
   it('names a skipped score and goes back to it', async () => {
     await renderRound({holeWinners: 'A'});
-    tapKeys('Alex 4');
+    await tapKeys('Alex 4');
     await pressButton('Next hole');
 
     await pressButton('Hole 2 needs Sam');
@@ -128,7 +172,7 @@ describe('the entry panel', () => {
     });
     await pressButton('Previous hole');
 
-    tapKeys('Sam 4');
+    await tapKeys('Sam 4');
 
     expect(screen.getByText(/^Press removed: Front, Holes 3–9/)).toBeVisible();
   });
@@ -157,6 +201,7 @@ describe('the stepper', () => {
     await pressButton(/^Alex, hole 1, 9/);
     await pressButton('Increase score');
     await pressButton('Save 10');
+    await waitForSave();
 
     expect(getCell(/^Alex, hole 1, 10/)).toBeVisible();
   });
@@ -177,6 +222,7 @@ describe('the stepper', () => {
 
     await pressButton(/^Alex, hole 1/);
     await pressButton('Clear');
+    await waitForSave();
 
     expect(getCell(/^Alex, hole 1, no score/)).toBeVisible();
   });

@@ -3,25 +3,20 @@ import {AccessibilityInfo} from 'react-native';
 import {trigger as triggerHaptic} from 'react-native-haptic-feedback';
 
 import {useAppDispatch} from 'data/redux/hooks';
-import {setScore} from 'data/redux/rounds';
-import {isSameCell} from 'data/sync/snapshot';
-import {evaluateRound, getPlayOrder, type Score} from 'domain/nassau';
+import {getPlayOrder, type Score} from 'domain/nassau';
 import {getCurrentHole} from 'features/match';
 import {
   type CellAddress,
   getCellValue,
   isSameValue,
 } from 'features/scoring/cells';
-import {
-  describeEdit,
-  type EditDescription,
-} from 'features/scoring/describeEdit';
+import type {EditDescription} from 'features/scoring/describeEdit';
+import {enterScore, type ScoreEdit} from 'features/scoring/enterScore';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
+import {showScoreThenSave} from 'features/scoring/tappedScore';
 import {useStableCallback} from 'utils/useStableCallback';
 
 type HoleSelection = {hole: number; wasDecided: boolean};
-
-type Edit = {score: Score; replacedScore: Score; description: EditDescription};
 
 function getHaptic(description: EditDescription | null) {
   if (!description) {
@@ -32,6 +27,15 @@ function getHaptic(description: EditDescription | null) {
     : 'notificationSuccess';
 }
 
+function announceEdit(description: EditDescription | null) {
+  triggerHaptic(getHaptic(description));
+  if (description) {
+    AccessibilityInfo.announceForAccessibility(
+      [description.headline, description.detail].filter(Boolean).join('. '),
+    );
+  }
+}
+
 export type ScoreEntry = ReturnType<typeof useScoreEntry>;
 
 /** The state of score entry: the hole shown, the open stepper and the latest edit. */
@@ -40,7 +44,7 @@ export function useScoreEntry() {
   const {round, match} = useLoadedRound();
   const [selection, setSelection] = useState<HoleSelection | null>(null);
   const [stepperCell, setStepperCell] = useState<CellAddress | null>(null);
-  const [lastEdit, setLastEdit] = useState<Edit | null>(null);
+  const [lastEdit, setLastEdit] = useState<ScoreEdit | null>(null);
 
   const isDecided = (hole: number) =>
     Boolean(match.result.holeResults[hole - 1]);
@@ -62,30 +66,29 @@ export function useScoreEntry() {
     );
   });
 
-  const saveScore = useStableCallback((score: Score) => {
-    setStepperCell(null);
-    const replacedScore = {...score, ...getCellValue(round.scores, score)};
-    if (isSameValue(score, replacedScore)) {
-      return;
-    }
-    const otherScores = round.scores.filter(other => !isSameCell(other, score));
-    const result = evaluateRound({...round, scores: [...otherScores, score]});
-    const description = describeEdit(match, {...match, result}, score.hole);
-
-    dispatch(setScore(round.id, score));
-    setLastEdit(description && {score, replacedScore, description});
-    if (!result.holeResults[score.hole - 1]) {
-      setSelection({hole: score.hole, wasDecided: false});
-    } else if (selection?.hole === score.hole && !selection.wasDecided) {
+  function followEdit({score: {hole}, isHoleDecided, description}: ScoreEdit) {
+    if (!isHoleDecided) {
+      setSelection({hole, wasDecided: false});
+    } else if (selection?.hole === hole && !selection.wasDecided) {
       setSelection(null);
     }
-    triggerHaptic(getHaptic(description));
-    if (description) {
-      AccessibilityInfo.announceForAccessibility(
-        [description.headline, description.detail].filter(Boolean).join('. '),
-      );
-    }
-  });
+    announceEdit(description);
+  }
+
+  function applyScore(score: Score, {isUndoable}: {isUndoable: boolean}) {
+    showScoreThenSave(score, () => {
+      const edit = dispatch(enterScore(round.id, score));
+      setStepperCell(null);
+      if (edit) {
+        setLastEdit(isUndoable ? edit : null);
+        followEdit(edit);
+      }
+    });
+  }
+
+  const saveScore = useStableCallback((score: Score) =>
+    applyScore(score, {isUndoable: true}),
+  );
 
   // Once another phone overwrites the cell, Undo would discard that phone's score.
   const undoableEdit =
@@ -96,8 +99,7 @@ export function useScoreEntry() {
 
   const undo = useStableCallback(() => {
     if (undoableEdit) {
-      saveScore(undoableEdit.replacedScore);
-      setLastEdit(null);
+      applyScore(undoableEdit.replacedScore, {isUndoable: false});
     }
   });
 

@@ -1,9 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
-import {memo, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
 
 import {Banner} from 'components/Banner';
 import {type PressControls, PressTree} from 'components/PressTree';
 import {
+  type Bet,
   getAvailablePresses,
   getCancellablePresses,
   type PressRules,
@@ -25,6 +26,14 @@ function describeRules(rules: PressRules): string {
 
 const Presses = memo(function PressesView({round, match}: LoadedRound) {
   const [request, setRequest] = useState<PressRequest | null>(null);
+  const onPress = useCallback(
+    (bet: Bet) => setRequest({action: 'open', bet}),
+    [],
+  );
+  const onCancel = useCallback(
+    (bet: Bet) => setRequest({action: 'cancel', bet}),
+    [],
+  );
 
   const controls = useMemo((): PressControls | undefined => {
     if (round.role !== 'host' || match.isFinished) {
@@ -35,10 +44,10 @@ const Presses = memo(function PressesView({round, match}: LoadedRound) {
     return {
       canPress: bet => available.has(bet.key),
       canCancel: bet => cancellable.has(bet.key),
-      onPress: bet => setRequest({action: 'open', bet}),
-      onCancel: bet => setRequest({action: 'cancel', bet}),
+      onPress,
+      onCancel,
     };
-  }, [round, match]);
+  }, [round, match, onPress, onCancel]);
 
   return (
     <>
@@ -57,6 +66,6 @@ const Presses = memo(function PressesView({round, match}: LoadedRound) {
 });
 
 export function PressesTab() {
-  // This tab stays mounted behind the scorecard, and must not delay a score tap.
+  // This tab stays mounted behind the scorecard, and must not delay the next hole.
   return <Presses {...useDeferredValue(useLoadedRound())} />;
 }

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {ScorecardGrid} from 'components/ScorecardGrid';
@@ -50,8 +50,6 @@ export function CardView({highlightedHole, hasChart, ...handlers}: Props) {
   const screenDensity = useDensity();
   const density = hasChart ? 'regular' : screenDensity;
   const {round, match} = useLoadedRound();
-  // A tapped score paints first, and the summaries below the card a frame later.
-  const deferredMatch = useDeferredValue(match);
   const followedHole =
     highlightedHole ??
     getLastScoredHole(round.scores, round.startingHole) ??
@@ -82,7 +80,7 @@ export function CardView({highlightedHole, hasChart, ...handlers}: Props) {
         density={density}
         onToggleNine={toggleNine}
       />
-      <Summaries match={deferredMatch} hasChart={hasChart} />
+      <Summaries match={match} hasChart={hasChart} />
     </ScrollView>
   );
 }
