@@ -21,28 +21,32 @@ import type {RootStackParamList} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With Metro's inline requires, `getComponent` loads a scene's code when it first opens. */
 export function Screens() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
-      <Stack.Screen name="Home" component={HomeScene} />
-      <Stack.Screen name="Settings" component={SettingsScene} />
-      <Stack.Screen name="HowItWorks" component={HowItWorksScene} />
-      <Stack.Screen name="NewRound" component={NewRoundScene} />
-      <Stack.Screen name="EditRound" component={EditRoundScene} />
-      <Stack.Screen name="Round" component={RoundScene} />
-      <Stack.Screen name="Viewer" component={ViewerScene} />
-      <Stack.Screen name="Settlement" component={SettlementScene} />
-      <Stack.Screen name="Share" component={ShareScene} />
-      <Stack.Screen name="Join" component={JoinScene} />
-      <Stack.Screen name="OpenLink" component={OpenLinkScene} />
-      <Stack.Screen name="Duels" component={DuelsScene} />
-      <Stack.Screen name="DuelCreate" component={DuelCreateScene} />
-      <Stack.Screen name="DuelJoin" component={DuelJoinScene} />
+      <Stack.Screen name="Home" getComponent={() => HomeScene} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScene} />
+      <Stack.Screen name="HowItWorks" getComponent={() => HowItWorksScene} />
+      <Stack.Screen name="NewRound" getComponent={() => NewRoundScene} />
+      <Stack.Screen name="EditRound" getComponent={() => EditRoundScene} />
+      <Stack.Screen name="Round" getComponent={() => RoundScene} />
+      <Stack.Screen name="Viewer" getComponent={() => ViewerScene} />
+      <Stack.Screen name="Settlement" getComponent={() => SettlementScene} />
+      <Stack.Screen name="Share" getComponent={() => ShareScene} />
+      <Stack.Screen name="Join" getComponent={() => JoinScene} />
+      <Stack.Screen name="OpenLink" getComponent={() => OpenLinkScene} />
+      <Stack.Screen name="Duels" getComponent={() => DuelsScene} />
+      <Stack.Screen name="DuelCreate" getComponent={() => DuelCreateScene} />
+      <Stack.Screen name="DuelJoin" getComponent={() => DuelJoinScene} />
       <Stack.Group
         screenOptions={{animation: 'slide_from_bottom', gestureEnabled: false}}>
-        <Stack.Screen name="MomentRecorder" component={MomentRecorderScene} />
-        <Stack.Screen name="GoLive" component={GoLiveScene} />
-        <Stack.Screen name="Paywall" component={PaywallScene} />
+        <Stack.Screen
+          name="MomentRecorder"
+          getComponent={() => MomentRecorderScene}
+        />
+        <Stack.Screen name="GoLive" getComponent={() => GoLiveScene} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScene} />
       </Stack.Group>
     </Stack.Navigator>
   );

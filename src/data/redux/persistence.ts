@@ -29,6 +29,8 @@ interface PersistedSlice<State> {
   version: number;
   migrations?: MigrationManifest;
   transforms?: PersistConfig<State>['transforms'];
+  /** Delays each write. `flushState` still writes at once. */
+  throttleMs?: number;
 }
 
 /**
@@ -83,13 +85,21 @@ async function copyValue(
 /** Stores a slice under a key of its own, so a write costs only its own slice. */
 export function persistSlice<State extends object>(
   context: PersistenceContext,
-  {slice, schema, version, migrations = {}, transforms}: PersistedSlice<State>,
+  {
+    slice,
+    schema,
+    version,
+    migrations = {},
+    transforms,
+    throttleMs,
+  }: PersistedSlice<State>,
 ): Reducer<State> {
   const config: PersistConfig<State> = {
     key: slice.name,
     storage: context.storage,
     version,
     transforms,
+    throttle: throttleMs,
     // On a timeout, redux-persist would overwrite the state it failed to read.
     timeout: 0,
   };

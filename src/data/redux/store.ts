@@ -20,6 +20,8 @@ import {omitDerivedFields, roundsSchema, roundsSlice} from './rounds/slice';
 import {savedSetupSchema, savedSetupSlice} from './savedSetupSlice';
 import {statusSlice} from './statusSlice';
 
+const ARCHIVE_THROTTLE_MS = 500;
+
 /** The third argument of every thunk. */
 export interface ThunkContext extends PersistenceContext {
   api: Api;
@@ -37,6 +39,8 @@ function createRootReducer(context: PersistenceContext) {
       slice: archiveSlice,
       schema: archiveSchema,
       version: 1,
+      // redux-persist rewrites a slice on reading it, which would delay the first paint.
+      throttleMs: ARCHIVE_THROTTLE_MS,
     }),
     chat: persistSlice(context, {
       slice: chatSlice,

@@ -106,7 +106,7 @@ export function HomeScene({navigation}: SceneProps<'Home'>) {
         data={items}
         renderItem={renderItem}
         ListEmptyComponent={<NoRounds onStart={openNewRound} />}
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={7}
         contentContainerStyle={styles.list}
       />
