@@ -15,8 +15,9 @@ from tests.live.segments import (
 )
 from tests.media.clips import create_clip
 from twodown.live.packager import MAX_BACKLOG, package_uploads
-from twodown.live.storage import StreamDirectory
+from twodown.live.storage import StreamDirectory, Upload
 from twodown.live.transport_stream import PACKET_SIZE
+from twodown.media.ffmpeg import probe_video
 
 CLIP_SECONDS = 0.6
 # Each recording is followed by a 0.3 s recorder gap.
@@ -34,7 +35,16 @@ def upload(directory, tmp_path):
         clip = create_clip(tmp_path / "clip.mov", duration_seconds=CLIP_SECONDS, **clip_options)
         offset = timedelta(seconds=offset_seconds or sequence * INTERVAL_SECONDS)
         directory.path.mkdir(parents=True, exist_ok=True)
-        directory.get_upload_path(sequence, START + offset).write_bytes(clip.read_bytes())
+        path = directory.create_upload_path()
+        path.write_bytes(clip.read_bytes())
+        directory.add_upload(
+            Upload(
+                sequence=sequence,
+                recorded_at=START + offset,
+                file_name=path.name,
+                video=probe_video(path),
+            )
+        )
         return clip
 
     return save_upload
@@ -59,11 +69,11 @@ def read_segment_names(directory):
 
 
 def test_landscape_recording_makes_a_landscape_stream(publish):
-    assert get_frame_size(publish(0)) == (1280, 720)
+    assert get_frame_size(publish(0)) == (960, 540)
 
 
 def test_portrait_recording_makes_a_portrait_stream(publish):
-    assert get_frame_size(publish(0, rotation=90)) == (720, 1280)
+    assert get_frame_size(publish(0, rotation=90)) == (540, 960)
 
 
 def test_rotated_recording_plays_upright(directory, upload):
@@ -83,13 +93,13 @@ def test_hevc_recording_becomes_h264_and_aac(publish):
 def test_frame_size_is_unchanged_by_a_lower_resolution(publish):
     publish(0, width=720, height=1280)
 
-    assert get_frame_size(publish(1, width=360, height=640)) == (720, 1280)
+    assert get_frame_size(publish(1, width=360, height=640)) == (540, 960)
 
 
 def test_frame_size_is_unchanged_when_the_phone_is_turned(publish):
     publish(0, rotation=90)
 
-    assert get_frame_size(publish(1, rotation=0)) == (720, 1280)
+    assert get_frame_size(publish(1, rotation=0)) == (540, 960)
 
 
 def test_segment_starts_on_a_key_frame(publish):
@@ -160,6 +170,12 @@ def test_segment_that_is_not_newer_is_discarded(directory, publish, sequence):
     assert directory.list_uploads() == []
 
 
+def test_packaged_upload_leaves_no_file(directory, publish):
+    publish(0)
+
+    assert list(directory.path.glob("*.upload*")) == []
+
+
 def test_segment_repeated_before_packaging_is_published_once(directory, upload):
     upload(0)
     upload(0, offset_seconds=0.1)
@@ -172,7 +188,7 @@ def test_pending_uploads_are_published_in_sequence_order(directory, upload):
     upload(9, rotation=90)
 
     assert package_uploads(directory) == 2
-    assert get_frame_size(directory.path / "0.ts") == (720, 1280)
+    assert get_frame_size(directory.path / "0.ts") == (540, 960)
 
 
 def test_backlog_is_cut_to_the_newest_uploads(directory, upload):
@@ -185,7 +201,7 @@ def test_backlog_is_cut_to_the_newest_uploads(directory, upload):
 
 def test_unreadable_upload_does_not_stop_the_stream(directory, upload):
     upload(0)
-    directory.list_uploads()[0].path.write_bytes(b"not a video")
+    (directory.path / directory.list_uploads()[0].file_name).write_bytes(b"not a video")
     upload(1)
 
     assert package_uploads(directory) == 1

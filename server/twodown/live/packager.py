@@ -8,7 +8,7 @@ from twodown.live.storage import StreamDirectory, Upload
 from twodown.live.timeline import Segment, plan_segment
 from twodown.live.transcode import FrameSize, choose_frame_size, transcode_segment
 from twodown.live.transport_stream import renumber_packets
-from twodown.media.ffmpeg import InvalidVideoError, probe_video
+from twodown.media.ffmpeg import InvalidVideoError
 from twodown.media.files import replace_atomically
 
 # A worker that has fallen behind skips older uploads, so the delay stays bounded.
@@ -52,7 +52,7 @@ def package_uploads(directory: StreamDirectory, *, is_ended: bool = False) -> in
             else:
                 _publish_state(directory, state)
         for upload in uploads:
-            upload.path.unlink(missing_ok=True)
+            directory.delete_upload(upload)
         if is_ended and state.segments:
             state.is_ended = True
             _publish_state(directory, state)
@@ -66,13 +66,13 @@ def _load_state(directory: StreamDirectory) -> PackagerState:
 
 
 def _append_segment(directory: StreamDirectory, state: PackagerState, upload: Upload) -> None:
-    video = probe_video(upload.path)
+    video = upload.video
     frame_size = state.frame_size or choose_frame_size(video)
     previous = state.segments[-1] if state.segments else None
     segment = plan_segment(previous, upload.recorded_at, video.duration_seconds)
 
     with replace_atomically(directory.path / segment.file_name) as output:
-        transcode_segment(upload.path, video, segment, frame_size, output)
+        transcode_segment(directory.path / upload.file_name, video, segment, frame_size, output)
         packets = bytearray(output.read_bytes())
         state.continuity_counters = renumber_packets(packets, state.continuity_counters)
         output.write_bytes(packets)

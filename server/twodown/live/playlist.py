@@ -9,7 +9,7 @@ MIN_SEGMENT_COUNT = 6
 # RFC 8216 section 6.2.2: a live playlist lasts at least three target durations.
 MIN_DURATION_SECONDS = 3 * TARGET_DURATION_SECONDS
 # Players start within the second-newest segment; their default is three target durations back.
-START_OFFSET_SECONDS = 7
+START_OFFSET_SECONDS = 6
 
 
 def select_window(segments: Sequence[Segment]) -> list[Segment]:

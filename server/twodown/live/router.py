@@ -11,10 +11,11 @@ from twodown.billing.dependencies import require_entitlement
 from twodown.context import CurrentContext
 from twodown.devices.auth import CurrentDevice
 from twodown.live import service
+from twodown.live.due_segment import wait_for_due_segment
 from twodown.live.errors import InvalidSegmentError, StreamNotFoundError
 from twodown.live.schemas import LiveSessionCreate, LiveSummary, SegmentReceipt
 from twodown.live.state import build_summary
-from twodown.live.storage import StreamDirectory
+from twodown.live.storage import StreamDirectory, Upload
 from twodown.media.ffmpeg import InvalidVideoError, probe_video
 from twodown.media.files import replace_atomically
 from twodown.media.upload import describe_upload, receive_upload
@@ -81,13 +82,18 @@ async def upload_live_segment(
     live_session = await service.require_open_session(context, round_id, session_id)
 
     directory = StreamDirectory(context.settings.media_directory, live_session.room_name)
-    with replace_atomically(directory.get_upload_path(sequence, recorded_at)) as path:
+    upload_path = directory.create_upload_path()
+    with replace_atomically(upload_path) as path:
         async with receive_upload(context, request) as upload:
             await upload.save(path)
         try:
-            await asyncio.to_thread(probe_video, path)
+            video = await asyncio.to_thread(probe_video, path)
         except InvalidVideoError as error:
             raise InvalidSegmentError from error
+    await asyncio.to_thread(
+        directory.add_upload,
+        Upload(sequence=sequence, recorded_at=recorded_at, file_name=upload_path.name, video=video),
+    )
 
     context.enqueue(service.PACKAGE_TASK, live_session.room_name)
     await context.commit()
@@ -99,6 +105,7 @@ async def get_live_playlist(context: CurrentContext, room_name: RoomName) -> Res
     directory = StreamDirectory(context.settings.media_directory, room_name)
     # FileResponse would send the length of a file that the packager may have since replaced.
     try:
+        await wait_for_due_segment(directory.playlist_path)
         async with aiofiles.open(directory.playlist_path, "rb") as file:
             return PlaylistResponse(await file.read(), headers={"Cache-Control": "no-cache"})
     except FileNotFoundError as error:

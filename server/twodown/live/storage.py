@@ -4,18 +4,27 @@ import fcntl
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
+from operator import attrgetter
 from pathlib import Path
+from uuid import uuid4
+
+from pydantic import BaseModel
+
+from twodown.media.ffmpeg import VideoInfo
+from twodown.media.files import replace_atomically
 
 LIVE_DIRECTORY_NAME = "live"
 
 
-@dataclass(frozen=True, order=True)
-class Upload:
+class Upload(BaseModel, frozen=True):
+    """A recording that waits to be packaged."""
+
     sequence: int
     recorded_at: datetime
-    path: Path
+    file_name: str
+    # Kept from the upload's validation, because starting ffprobe is costly.
+    video: VideoInfo
 
 
 class StreamDirectory:
@@ -29,12 +38,25 @@ class StreamDirectory:
     def exists(self) -> bool:
         return self.path.exists()
 
-    def get_upload_path(self, sequence: int, recorded_at: datetime) -> Path:
-        return self.path / f"{sequence}_{round(recorded_at.timestamp() * 1000)}.upload"
+    def create_upload_path(self) -> Path:
+        return self.path / f"{uuid4().hex}.upload"
+
+    def add_upload(self, upload: Upload) -> None:
+        """List `upload` as pending. Its file must be complete."""
+        with replace_atomically(self.path / f"{upload.file_name}.json") as path:
+            path.write_text(upload.model_dump_json())
 
     def list_uploads(self) -> list[Upload]:
         """Return the pending uploads in sequence order."""
-        return sorted(_parse_upload(path) for path in self.path.glob("*.upload"))
+        uploads = [
+            Upload.model_validate_json(path.read_bytes())
+            for path in self.path.glob("*.upload.json")
+        ]
+        return sorted(uploads, key=attrgetter("sequence"))
+
+    def delete_upload(self, upload: Upload) -> None:
+        (self.path / f"{upload.file_name}.json").unlink()
+        (self.path / upload.file_name).unlink()
 
     @contextmanager
     def lock(self) -> Iterator[None]:
@@ -49,8 +71,3 @@ class StreamDirectory:
 
 def list_room_names(media_directory: Path) -> list[str]:
     return [path.name for path in (media_directory / LIVE_DIRECTORY_NAME).glob("*")]
-
-
-def _parse_upload(path: Path) -> Upload:
-    sequence, recorded_at_ms = path.stem.split("_")
-    return Upload(int(sequence), datetime.fromtimestamp(int(recorded_at_ms) / 1000, UTC), path)

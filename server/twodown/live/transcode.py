@@ -7,8 +7,9 @@ from twodown.media.ffmpeg import VideoInfo, run_ffmpeg
 
 FrameSize = tuple[int, int]
 
-PORTRAIT_SIZE: FrameSize = (720, 1280)
-LANDSCAPE_SIZE: FrameSize = (1280, 720)
+# 720p takes about a third more CPU, and up to twice the bit rate from each viewer.
+PORTRAIT_SIZE: FrameSize = (540, 960)
+LANDSCAPE_SIZE: FrameSize = (960, 540)
 SAMPLE_RATE = 48_000
 AAC_FRAME_SAMPLES = 1024
 TIMEOUT_SECONDS = 20
@@ -17,7 +18,7 @@ TIMEOUT_SECONDS = 20
 ENCODER_ARGUMENTS = (
     *("-c:v", "libx264", "-preset", "superfast", "-profile:v", "main", "-bf", "0"),
     *("-crf", "25", "-maxrate", "2000k", "-bufsize", "2000k", "-threads", "2"),
-    *("-c:a", "aac", "-aac_coder", "fast", "-b:a", "96k"),
+    *("-c:a", "aac", "-aac_coder", "fast", "-b:a", "64k"),
 )
 
 
@@ -35,7 +36,8 @@ def transcode_segment(
     run_ffmpeg(
         source,
         [
-            *("-filter_complex", filter_graph, "-map", "[video]", "-map", "[audio]"),
+            *("-filter_complex", filter_graph, "-filter_complex_threads", "1"),
+            *("-map", "[video]", "-map", "[audio]"),
             *ENCODER_ARGUMENTS,
             *("-fps_mode", "passthrough", "-map_metadata", "-1", "-f", "mpegts", str(output)),
         ],
@@ -48,7 +50,8 @@ def _build_video_filter(segment: Segment, frame_size: FrameSize) -> str:
     filters = [
         "setpts=PTS-STARTPTS",
         f"fps={FRAME_RATE}",
-        f"scale={width}:{height}:force_original_aspect_ratio=decrease:force_divisible_by=2",
+        f"scale={width}:{height}:flags=bilinear"
+        ":force_original_aspect_ratio=decrease:force_divisible_by=2",
         "format=yuv420p",
         f"pad={width}:{height}:-1:-1",
         "setsar=1",
@@ -65,7 +68,7 @@ def _build_audio_filter(segment: Segment, video: VideoInfo) -> str:
     end_sample = _round_to_aac_frame(segment.end_frame)
     filters = [
         "[0:a:0]anull" if video.audio_codec else "anullsrc",
-        f"aformat=sample_rates={SAMPLE_RATE}:channel_layouts=stereo",
+        f"aformat=sample_rates={SAMPLE_RATE}:channel_layouts=mono",
         "apad",
         f"atrim=end_sample={end_sample - start_sample}",
         f"asettb=1/{SAMPLE_RATE}",
