@@ -10,6 +10,7 @@ import {
   openStreamTab,
   openWatchPageStream,
   PLAYBACK_TIMEOUT,
+  setCameraInterrupted,
   setUpStreamingRound,
   startStream,
   stopStream,
@@ -52,6 +53,44 @@ test('the app plays the stream', async ({broadcast, openPhone}) => {
   await openStreamTab(viewer);
 
   await expectPlaybackToAdvance(viewer, 10);
+});
+
+test('the watch page turns the sound on and off', async ({viewer}) => {
+  await getButton(viewer, 'Turn sound on').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
+
+  await getButton(viewer, 'Mute').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', true);
+});
+
+test('the watch page keeps the scoreboard in full screen', async ({viewer}) => {
+  await getButton(viewer, 'Full screen').click();
+  await expect(viewer.locator(':fullscreen .scoreboard')).toBeVisible();
+
+  await getButton(viewer, 'Exit full screen').click();
+  await expect(viewer.locator(':fullscreen')).toHaveCount(0);
+});
+
+test('the watch page offers Play when the browser refuses to start', async ({
+  broadcast,
+  openBrowser,
+}) => {
+  const viewer = await openBrowser();
+  await viewer.addInitScript(() => {
+    const {play} = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = async function (this: HTMLMediaElement) {
+      if (window.event?.type !== 'click') {
+        throw new DOMException('A tap is required', 'NotAllowedError');
+      }
+      return play.call(this);
+    };
+  });
+  await openWatchPageStream(viewer, broadcast.code);
+
+  await getButton(viewer, 'Play').click(PLAYBACK_TIMEOUT);
+
+  await expectPlaybackToAdvance(viewer, 2);
+  await expect(getButton(viewer, 'Play')).toBeHidden();
 });
 
 test('the watch page loads hls.js only for the Stream tab', async ({
@@ -113,6 +152,21 @@ test('playback continues through a mute and a camera flip', async ({
   await getButton(host, 'Flip camera').click();
 
   await expectPlaybackToAdvance(viewer, 20);
+});
+
+test('playback resumes after a phone call', async ({
+  broadcast: {host},
+  viewer,
+}) => {
+  await setCameraInterrupted(host, true);
+  await expect(host.getByText('Camera paused')).toBeVisible();
+  await expect(viewer.getByRole('heading', {name: 'Reconnecting'})).toBeVisible(
+    PLAYBACK_TIMEOUT,
+  );
+
+  await setCameraInterrupted(host, false);
+
+  await expectPlaybackToAdvance(viewer, 5);
 });
 
 test('playback resumes after the host loses the connection', async ({

@@ -11,7 +11,9 @@ import {
   openStreamTab,
   openWatchPageStream,
   PLAYBACK_TIMEOUT,
+  setCameraInterrupted,
   setUpStreamingRound,
+  startStream,
   stopStream,
 } from '../support/live';
 import {getButton} from '../support/setUpRound';
@@ -90,6 +92,22 @@ test('Go Live', async ({openPhone}) => {
   await captureWhenShown(host, 'Your stream has ended', 'stream-host-ended');
 });
 
+test('Go Live through a phone call and a long outage', async ({openPhone}) => {
+  const host = await openPhone(CAMERA_PERMISSIONS);
+  await installDrawnCamera(host);
+  await setUpStreamingRound(host);
+  await getButton(host, 'Go Live').click();
+  await startStream(host);
+
+  await setCameraInterrupted(host, true);
+  await captureWhenShown(host, 'Camera paused', 'go-live-interrupted');
+  await setCameraInterrupted(host, false);
+
+  await host.context().setOffline(true);
+  await expect(host.getByText('Stream ended')).toBeVisible({timeout: 150_000});
+  await captureScreen(host, 'go-live-timed-out');
+});
+
 test('Go Live without permission', async ({openPhone}) => {
   const host = await openPhone({permissions: []});
   await setUpStreamingRound(host);
@@ -97,18 +115,14 @@ test('Go Live without permission', async ({openPhone}) => {
   await captureWhenShown(host, 'Camera access needed', 'go-live-denied');
 });
 
-test('Stream tab and watch page', async ({openPhone, openBrowser, theme}) => {
+test('Stream tab and watch page', async ({openPhone, watchPage}) => {
   const host = await openPhone(CAMERA_PERMISSIONS);
   await installDrawnCamera(host);
   const code = await setUpStreamingRound(host, ROUND_OPTIONS);
   const viewer = await openPhone();
   await joinRound(viewer, code, {displayName: 'Priya'});
   await openStreamTab(viewer);
-  const watchPage = await openBrowser();
   await openWatchPageStream(watchPage, code);
-  if (theme === 'sunlight') {
-    await getButton(watchPage, 'Use the Sunlight theme').click();
-  }
 
   async function captureBoth(title: string, name: string) {
     await captureWhenShown(viewer, title, name);

@@ -6,7 +6,7 @@ import {captureScreen, captureWatchPage} from '../support/captureScreen';
 import {installDrawnCamera} from '../support/drawnCamera';
 import {expect, test as base} from '../support/fixtures';
 import {joinRound} from '../support/joinRound';
-import {CAMERA_PERMISSIONS} from '../support/live';
+import {CAMERA_PERMISSIONS, setCameraInterrupted} from '../support/live';
 import {
   getPlayButtons,
   playNewestMoment,
@@ -58,6 +58,10 @@ test('recorder', async ({host}) => {
 
   await getButton(host, 'Record a Moment').click();
   await captureText(host, /Tap to record/, 'recorder-ready');
+
+  await setCameraInterrupted(host, true);
+  await captureText(host, /The camera is paused/, 'recorder-interrupted');
+  await setCameraInterrupted(host, false);
 
   await getButton(host, 'Start recording').click();
   await waitForRecordedSeconds(host, 5);
@@ -138,13 +142,9 @@ test('uploads', async ({host}) => {
   await captureScreen(host, 'moments-processing');
 });
 
-test('feed', async ({host, openPhone, openBrowser, theme}) => {
+test('feed', async ({host, openPhone, watchPage}) => {
   const code = await getRoundCode(host);
-  const watchPage = await openBrowser();
   await watchPage.goto(`${API_URL}/r/${code}#moments`);
-  if (theme === 'sunlight') {
-    await getButton(watchPage, 'Use the Sunlight theme').click();
-  }
   await expect(watchPage.getByText('No Moments yet')).toBeVisible();
   await captureWatchPage(watchPage, 'moments-empty');
 

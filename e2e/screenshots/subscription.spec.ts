@@ -107,12 +107,7 @@ test('the plan in Settings', async ({openPhone}) => {
   await captureSettings(page, 'active', /Renews/);
 });
 
-test('terms and privacy', async ({openBrowser, theme}) => {
-  const page = await openBrowser();
-  await page.goto(API_URL);
-  if (theme === 'sunlight') {
-    await page.getByRole('button', {name: 'Use the Sunlight theme'}).click();
-  }
+test('terms and privacy', async ({watchPage: page}) => {
   for (const name of ['terms', 'privacy']) {
     await page.goto(`${API_URL}/${name}`);
     await captureWatchPage(page, name);

@@ -8,6 +8,7 @@ import {expect, test} from '../support/fixtures';
 import {openRoundAs} from '../support/openRoundAs';
 import {scoreHole} from '../support/scoreHole';
 import {getButton} from '../support/setUpRound';
+import {writeStorage} from '../support/writeStorage';
 
 /** async-storage uses IndexedDB in a browser. */
 function fillStorage(page: Page) {
@@ -50,4 +51,14 @@ test('Home after a score is refused', async ({openPhone}) => {
 
   await expect(page.getByText(/needs a look/)).toBeVisible();
   await captureScreen(page, 'sync-needs-attention');
+});
+
+test('Home with unreadable storage', async ({openPhone}) => {
+  const page = await openPhone();
+  await writeStorage(page, [['persist:savedSetup', 'not JSON']]);
+
+  await page.goto('/');
+
+  await expect(page.getByText(/couldn’t be opened/)).toBeVisible();
+  await captureScreen(page, 'sync-unreadable');
 });

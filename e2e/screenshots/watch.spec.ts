@@ -23,14 +23,7 @@ const ROUND = {
 };
 
 const test = base.extend({
-  page: async ({openBrowser, theme}, provide) => {
-    const page = await openBrowser();
-    await page.goto(API_URL);
-    if (theme === 'sunlight') {
-      await getButton(page, 'Use the Sunlight theme').click();
-    }
-    await provide(page);
-  },
+  page: ({watchPage}, provide) => provide(watchPage),
 });
 
 test('watch page of a round in play', async ({page}) => {

@@ -8,6 +8,8 @@ import {
 
 import type {ThemeName} from 'theme/tokens';
 
+import {API_URL} from './addresses';
+
 export type TestOptions = {theme: ThemeName};
 
 type Fixtures = {
@@ -15,6 +17,8 @@ type Fixtures = {
   openBrowser: (options?: BrowserContextOptions) => Promise<Page>;
   /** Opens the app on Home on a new phone, in the project's theme. */
   openPhone: (options?: BrowserContextOptions) => Promise<Page>;
+  /** A browser on the watch site's front page, in the project's theme. */
+  watchPage: Page;
 };
 
 async function selectSunlightTheme(page: Page): Promise<void> {
@@ -48,6 +52,15 @@ export const test = base.extend<TestOptions & Fixtures>({
       }
       return page;
     });
+  },
+
+  watchPage: async ({openBrowser, theme}, provide) => {
+    const page = await openBrowser();
+    await page.goto(API_URL);
+    if (theme === 'sunlight') {
+      await page.getByRole('button', {name: 'Use the Sunlight theme'}).click();
+    }
+    await provide(page);
   },
 });
 

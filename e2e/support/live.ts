@@ -41,6 +41,17 @@ export async function stopStream(host: Page): Promise<void> {
   await getButton(host, 'End stream').click();
 }
 
+/** Takes the camera away from the app, or returns it, as a phone call does. */
+export function setCameraInterrupted(
+  host: Page,
+  isInterrupted: boolean,
+): Promise<void> {
+  return host.evaluate(
+    value => Reflect.get(window, 'setCameraInterrupted')(value),
+    isInterrupted,
+  );
+}
+
 export async function openWatchPageStream(
   page: Page,
   code: string,

@@ -11,6 +11,7 @@ import {
   type CameraSettings,
   type Recording,
 } from 'services/camera';
+import {createEmitter} from 'utils/createEmitter';
 
 import {recordMediaStream} from './recordMediaStream';
 
@@ -19,6 +20,9 @@ const VIDEO_STYLE = {
   height: '100%',
   objectFit: 'cover',
 } as const;
+
+/** A browser keeps its camera in the background, so only `emit` interrupts it. */
+export const cameraInterruptions = createEmitter<boolean>();
 
 function openMediaStream({
   facing,
@@ -117,8 +121,7 @@ async function openSession(
       return recording;
     },
 
-    // A browser keeps the camera while its tab is in the background.
-    onInterruption: () => () => {},
+    onInterruption: cameraInterruptions.subscribe,
 
     async close() {
       recording?.stop();

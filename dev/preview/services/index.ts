@@ -5,7 +5,7 @@ import type {Services} from 'services';
 import {createSegmentedLiveService} from 'services/live/segmentedLiveService';
 
 import {createPreviewBilling} from './billing';
-import {previewCameraService} from './camera';
+import {cameraInterruptions, previewCameraService} from './camera';
 import {previewFileService} from './files';
 import {previewDevice, previewKeychain} from './identity';
 import {previewSharing} from './sharing';
@@ -14,7 +14,10 @@ import {previewTrimmerService} from './trimmer';
 export function createPreviewServices(serverUrl: string): Services {
   const push = createFakePush();
   // For the browser's console and the browser tests.
-  Object.assign(globalThis, {emitPushMessage: push.emit});
+  Object.assign(globalThis, {
+    emitPushMessage: push.emit,
+    setCameraInterrupted: cameraInterruptions.emit,
+  });
   return {
     serverUrl,
     billing: createPreviewBilling(),

@@ -13,6 +13,8 @@ VIDEO_ENCODER_ARGUMENTS = {
     "mpeg2": ["-c:v", "mpeg2video"],
 }
 AUDIO_ENCODERS = {"aac": "aac", "opus": "libopus"}
+# Sensor noise, at the bit rate of a phone's recording.
+NOISE_ARGUMENTS = ["-vf", "noise=alls=8:allf=t", "-b:v", "2500k"]
 SDR_ARGUMENTS = ["-pix_fmt", "yuv420p"]
 HDR_ARGUMENTS = [
     *("-pix_fmt", "yuv420p10le", "-color_trc", "arib-std-b67"),
@@ -30,6 +32,7 @@ def create_clip(
     audio_codec: str | None = "aac",
     rotation: int = 0,
     is_hdr: bool = False,
+    has_noise: bool = False,
     location: str | None = None,
 ) -> Path:
     """Write a test pattern with a tone. The suffix of `path` selects MP4 or QuickTime.
@@ -42,6 +45,7 @@ def create_clip(
         *("-f", "lavfi", "-i", f"testsrc2=size={width}x{height}:rate=30"),
         *([*audio_input, "-c:a", AUDIO_ENCODERS[audio_codec]] if audio_codec else []),
         *VIDEO_ENCODER_ARGUMENTS[video_codec],
+        *(NOISE_ARGUMENTS if has_noise else []),
         *(HDR_ARGUMENTS if is_hdr else SDR_ARGUMENTS),
         *("-t", str(duration_seconds), str(encoded_path)),
     )

@@ -59,3 +59,14 @@ it('redacts an uncaught error before the Crashlytics handler receives it', () =>
   expect(describeError(error)).not.toContain('Maya');
   expect([error.message, isFatal]).toEqual(['RangeError', true]);
 });
+
+it('records a promise rejection that Hermes reports as unhandled', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  Object.assign(globalThis, {HermesInternal: {enablePromiseRejectionTracker}});
+  startCrashReporter();
+
+  const [{onUnhandled}] = enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(1, new SyntaxError('Maya'));
+
+  expect(getRecordedError()).toContain('SyntaxError');
+});

@@ -4,6 +4,15 @@ import type {CrashReporter} from 'services/crashReporter';
 
 const STACK_FRAME_PATTERN = /^\s+at /;
 
+type HermesRuntime = {
+  HermesInternal?: {
+    enablePromiseRejectionTracker(options: {
+      allRejections: boolean;
+      onUnhandled(id: number, reason: unknown): void;
+    }): void;
+  };
+};
+
 /**
  * Keeps the error's type and stack frames. The message is dropped, since it
  * can quote a player's name, a chat message or a token.
@@ -30,5 +39,13 @@ export function startCrashReporter(): CrashReporter {
     handleUncaughtError(redactError(error), isFatal),
   );
 
-  return {recordError: error => recordError(crashlytics, redactError(error))};
+  const reporter: CrashReporter = {
+    recordError: error => recordError(crashlytics, redactError(error)),
+  };
+  // Crashlytics tracks only the `promise` package, and Hermes has promises of its own.
+  (globalThis as HermesRuntime).HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reporter.recordError(reason),
+  });
+  return reporter;
 }
