@@ -8,6 +8,7 @@ import {useServices} from 'services';
 
 import {createDataLayer, type DataLayer} from './createDataLayer';
 import {DataLayerProvider} from './DataContext';
+import {saveTappedScore} from './tappedScore';
 
 const DATABASE_NAME = 'twodown';
 
@@ -23,6 +24,7 @@ function observePhone(dataLayer: DataLayer): () => void {
       dataLayer.resync();
     } else {
       // Timers stop in the background, redux-persist's among them.
+      saveTappedScore();
       void dataLayer.flushState();
     }
   });

@@ -6,6 +6,7 @@ const HLS_MIME_TYPE = 'application/vnd.apple.mpegurl';
 const HLS_CONFIG = {
   // The content security policy allows no blob: worker.
   enableWorker: false,
+  // A second more than the playlist's start offset, so that catching up never drains the buffer.
   liveSyncDuration: 7,
   liveMaxLatencyDuration: 20,
   maxLiveSyncPlaybackRate: 1.05,

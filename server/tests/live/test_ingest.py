@@ -1,3 +1,7 @@
+import asyncio
+import os
+import time
+
 import pytest
 
 from tests.factories import join_round, read_error, read_json
@@ -15,6 +19,20 @@ async def read_segment_names(client, stream):
 
 async def test_playlist_needs_no_token(live_stream, client):
     assert await read_segment_names(client, live_stream) == ["0.ts", "1.ts", "2.ts"]
+
+
+async def test_playlist_request_waits_for_a_due_segment(
+    live_stream, client, clip, run_tasks, settings, monkeypatch
+):
+    monkeypatch.setattr("twodown.live.due_segment.TIMEOUT_SECONDS", 60)
+    (playlist_path,) = settings.media_directory.rglob("playlist.m3u8")
+    os.utime(playlist_path, (0, time.time() - 4))
+    request = asyncio.create_task(read_segment_names(client, live_stream))
+
+    await live_stream.upload(clip, sequence=3)
+    await run_tasks()
+
+    assert "3.ts" in await request
 
 
 async def test_playlist_is_served_as_uncached_hls(live_stream, client):

@@ -35,7 +35,7 @@ def upload(directory, tmp_path):
         clip = create_clip(tmp_path / "clip.mov", duration_seconds=CLIP_SECONDS, **clip_options)
         offset = timedelta(seconds=offset_seconds or sequence * INTERVAL_SECONDS)
         directory.path.mkdir(parents=True, exist_ok=True)
-        path = directory.create_upload_path()
+        path = directory.generate_upload_path()
         path.write_bytes(clip.read_bytes())
         directory.add_upload(
             Upload(

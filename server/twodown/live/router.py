@@ -82,7 +82,7 @@ async def upload_live_segment(
     live_session = await service.require_open_session(context, round_id, session_id)
 
     directory = StreamDirectory(context.settings.media_directory, live_session.room_name)
-    upload_path = directory.create_upload_path()
+    upload_path = directory.generate_upload_path()
     with replace_atomically(upload_path) as path:
         async with receive_upload(context, request) as upload:
             await upload.save(path)

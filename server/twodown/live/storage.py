@@ -38,7 +38,7 @@ class StreamDirectory:
     def exists(self) -> bool:
         return self.path.exists()
 
-    def create_upload_path(self) -> Path:
+    def generate_upload_path(self) -> Path:
         return self.path / f"{uuid4().hex}.upload"
 
     def add_upload(self, upload: Upload) -> None:

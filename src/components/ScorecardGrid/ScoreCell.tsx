@@ -2,12 +2,12 @@ import {memo} from 'react';
 import {View} from 'react-native';
 
 import {Text} from 'components/Text';
+import {useTappedScore} from 'data/tappedScore';
 import {
-  describeScore,
+  getScoreDisplay,
   type MatchPlayer,
   type ScorecardCell,
 } from 'features/match';
-import {useTappedScore} from 'features/scoring/tappedScore';
 
 import {GridCell} from './GridCell';
 import {useStyles} from './styles';
@@ -34,7 +34,7 @@ export const ScoreCell = memo(function ScoreCellView({
   const {hole, strokeCount, isWinner} = cell;
   const tappedScore = useTappedScore({playerId: player.id, hole});
   const {text, mark, net, spokenText} = tappedScore
-    ? describeScore(player, cell, tappedScore)
+    ? getScoreDisplay(player, cell, tappedScore)
     : cell;
   const {shape, isDouble} = mark ? MARKS[mark] : {shape: null, isDouble: false};
   return (

@@ -20,14 +20,14 @@ export type Card = {holes: readonly Hole[]; scores: readonly Score[]};
 
 export type ScoreMark = 'doubleCircle' | 'circle' | 'square' | 'doubleSquare';
 
-type CellTerms = {
+type CellContext = {
   hole: number;
   par: number;
   strokeCount: number;
   isWinner: boolean;
 };
 
-export type ScorecardCell = CellTerms & {
+export type ScorecardCell = CellContext & {
   /** The gross, "X" for a pick-up, or empty. */
   text: string;
   mark: ScoreMark | null;
@@ -87,12 +87,12 @@ function formatTotal(scores: readonly Score[]): string {
   return scores.some(score => score.isPickedUp) ? `${sum}+` : String(sum);
 }
 
-/** Returns the parts of `cell` that show `score`. */
-export function describeScore(
+/** Returns the parts of a cell that show `score`. */
+export function getScoreDisplay(
   player: MatchPlayer,
-  {hole, par, strokeCount, isWinner}: CellTerms,
+  {hole, par, strokeCount, isWinner}: CellContext,
   score: Pick<Score, 'gross' | 'isPickedUp'> | undefined,
-): Omit<ScorecardCell, keyof CellTerms> {
+): Omit<ScorecardCell, keyof CellContext> {
   const gross = score?.gross ?? null;
   const net = gross !== null && strokeCount > 0 ? gross - strokeCount : null;
   const spokenParts = [
@@ -120,7 +120,7 @@ function getCell(
 ): ScorecardCell {
   const index = number - 1;
   const countedIds = result.sideScores[player.team][index]?.countedPlayerIds;
-  const terms = {
+  const context = {
     hole: number,
     par,
     strokeCount: result.strokesByPlayer[player.id]?.[index] ?? 0,
@@ -128,7 +128,7 @@ function getCell(
       result.holeResults[index] === player.team &&
       Boolean(countedIds?.includes(player.id)),
   };
-  return {...terms, ...describeScore(player, terms, score)};
+  return {...context, ...getScoreDisplay(player, context, score)};
 }
 
 function getMatchCell(hole: number, margin: number | null): MatchCell {

@@ -114,8 +114,11 @@ export function loadRound(roundId: string): AppThunk<Promise<void>> {
 
 /** Removes a round from this phone only. */
 export function removeRound(roundId: string): AppThunk {
-  return (dispatch, _getState, {storage, reportError}) => {
+  return (dispatch, _getState, {storage, flushState, reportError}) => {
     dispatch(roundActions.roundRemoved({roundId}));
-    storage.removeItem(getArchiveKey(roundId)).catch(reportError);
+    // The stored summary goes first, so that it never lists a missing round.
+    flushState()
+      .then(() => storage.removeItem(getArchiveKey(roundId)))
+      .catch(reportError);
   };
 }

@@ -1,9 +1,9 @@
 import {useWindowDimensions} from 'react-native';
 
+import {useTappedScore} from 'data/tappedScore';
 import type {Hole} from 'domain/nassau';
 import type {MatchPlayer} from 'features/match';
 import type {CellValue} from 'features/scoring/cells';
-import {useTappedScore} from 'features/scoring/tappedScore';
 import {translate} from 'i18n';
 import {useStableCallback} from 'utils/useStableCallback';
 

@@ -3,6 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import {trigger as triggerHaptic} from 'react-native-haptic-feedback';
 
 import {useAppDispatch} from 'data/redux/hooks';
+import {saveTappedScore, showScoreThenSave} from 'data/tappedScore';
 import {getPlayOrder, type Score} from 'domain/nassau';
 import {getCurrentHole} from 'features/match';
 import {
@@ -13,7 +14,6 @@ import {
 import type {EditDescription} from 'features/scoring/describeEdit';
 import {enterScore, type ScoreEdit} from 'features/scoring/enterScore';
 import {useLoadedRound} from 'features/scoring/RoundProvider';
-import {showScoreThenSave} from 'features/scoring/tappedScore';
 import {useStableCallback} from 'utils/useStableCallback';
 
 type HoleSelection = {hole: number; wasDecided: boolean};
@@ -60,35 +60,38 @@ export function useScoreEntry() {
   const isComplete = playOrder.every(isDecided);
 
   const showHole = useStableCallback((hole: number | undefined) => {
+    saveTappedScore();
     setLastEdit(null);
     setSelection(
       hole === undefined ? null : {hole, wasDecided: isDecided(hole)},
     );
   });
 
-  function followEdit({score: {hole}, isHoleDecided, description}: ScoreEdit) {
+  function updateSelection({score: {hole}, isHoleDecided}: ScoreEdit) {
     if (!isHoleDecided) {
       setSelection({hole, wasDecided: false});
     } else if (selection?.hole === hole && !selection.wasDecided) {
       setSelection(null);
     }
-    announceEdit(description);
   }
 
   function applyScore(score: Score, {isUndoable}: {isUndoable: boolean}) {
     showScoreThenSave(score, () => {
       const edit = dispatch(enterScore(round.id, score));
-      setStepperCell(null);
       if (edit) {
         setLastEdit(isUndoable ? edit : null);
-        followEdit(edit);
+        updateSelection(edit);
+        announceEdit(edit.description);
       }
     });
   }
 
-  const saveScore = useStableCallback((score: Score) =>
-    applyScore(score, {isUndoable: true}),
-  );
+  const saveScore = useStableCallback((score: Score) => {
+    if (stepperCell) {
+      setStepperCell(null);
+    }
+    applyScore(score, {isUndoable: true});
+  });
 
   // Once another phone overwrites the cell, Undo would discard that phone's score.
   const undoableEdit =
