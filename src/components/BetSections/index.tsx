@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
 
 import {useBottomPadding} from 'components/Screen/useBottomPadding';
@@ -47,6 +47,18 @@ type Props = BetSectionsFrame & {
   renderBet: (bet: Bet) => ReactElement;
 };
 
+const BetItem = memo(function BetItemView({
+  bet,
+  renderBet,
+}: {bet: Bet} & Pick<Props, 'renderBet'>) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={formatBetName(bet)} style={styles.cardBody}>
+      {renderBet(bet)}
+    </View>
+  );
+});
+
 /** A virtualised list with a card per segment. It scrolls, so it must fill its parent. */
 export function BetSections({bets, renderBet, header, footer}: Props) {
   const styles = useStyles();
@@ -77,14 +89,7 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
           />
         );
       case 'bet':
-        return (
-          <View
-            role="group"
-            aria-label={formatBetName(item.bet)}
-            style={styles.cardBody}>
-            {renderBet(item.bet)}
-          </View>
-        );
+        return <BetItem bet={item.bet} renderBet={renderBet} />;
       case 'footer':
         return <View style={[styles.cardBody, styles.cardBottom]} />;
     }
@@ -95,7 +100,7 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
       tabIndex={0}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={10}
+      initialNumToRender={12}
       maxToRenderPerBatch={2}
       windowSize={5}
       ListHeaderComponent={header}
