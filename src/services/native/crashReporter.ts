@@ -6,7 +6,7 @@ const STACK_FRAME_PATTERN = /^\s+at /;
 
 type HermesRuntime = {
   HermesInternal?: {
-    enablePromiseRejectionTracker(options: {
+    enablePromiseRejectionTracker?(options: {
       allRejections: boolean;
       onUnhandled(id: number, reason: unknown): void;
     }): void;
@@ -43,7 +43,8 @@ export function startCrashReporter(): CrashReporter {
     recordError: error => recordError(crashlytics, redactError(error)),
   };
   // Crashlytics tracks only the `promise` package, and Hermes has promises of its own.
-  (globalThis as HermesRuntime).HermesInternal?.enablePromiseRejectionTracker({
+  const hermes = (globalThis as HermesRuntime).HermesInternal;
+  hermes?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled: (_id, reason) => reporter.recordError(reason),
   });
