@@ -15,9 +15,8 @@ from tests.live.segments import (
 )
 from tests.media.clips import create_clip
 from twodown.live.packager import MAX_BACKLOG, package_uploads
-from twodown.live.storage import StreamDirectory, Upload
+from twodown.live.storage import StreamDirectory
 from twodown.live.transport_stream import PACKET_SIZE
-from twodown.media.ffmpeg import probe_video
 
 CLIP_SECONDS = 0.6
 # Each recording is followed by a 0.3 s recorder gap.
@@ -37,14 +36,7 @@ def upload(directory, tmp_path):
         directory.path.mkdir(parents=True, exist_ok=True)
         path = directory.generate_upload_path()
         path.write_bytes(clip.read_bytes())
-        directory.add_upload(
-            Upload(
-                sequence=sequence,
-                recorded_at=START + offset,
-                file_name=path.name,
-                video=probe_video(path),
-            )
-        )
+        directory.add_upload(path, sequence, START + offset)
         return clip
 
     return save_upload

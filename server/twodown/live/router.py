@@ -15,8 +15,8 @@ from twodown.live.due_segment import wait_for_due_segment
 from twodown.live.errors import InvalidSegmentError, StreamNotFoundError
 from twodown.live.schemas import LiveSessionCreate, LiveSummary, SegmentReceipt
 from twodown.live.state import build_summary
-from twodown.live.storage import StreamDirectory, Upload
-from twodown.media.ffmpeg import InvalidVideoError, probe_video
+from twodown.live.storage import StreamDirectory
+from twodown.media.ffmpeg import InvalidVideoError
 from twodown.media.files import replace_atomically
 from twodown.media.upload import describe_upload, receive_upload
 from twodown.rounds.access import RoundId, require_host
@@ -86,14 +86,10 @@ async def upload_live_segment(
     with replace_atomically(upload_path) as path:
         async with receive_upload(context, request) as upload:
             await upload.save(path)
-        try:
-            video = await asyncio.to_thread(probe_video, path)
-        except InvalidVideoError as error:
-            raise InvalidSegmentError from error
-    await asyncio.to_thread(
-        directory.add_upload,
-        Upload(sequence=sequence, recorded_at=recorded_at, file_name=upload_path.name, video=video),
-    )
+    try:
+        await asyncio.to_thread(directory.add_upload, upload_path, sequence, recorded_at)
+    except InvalidVideoError as error:
+        raise InvalidSegmentError from error
 
     context.enqueue(service.PACKAGE_TASK, live_session.room_name)
     await context.commit()

@@ -11,7 +11,7 @@ from uuid import uuid4
 
 from pydantic import BaseModel
 
-from twodown.media.ffmpeg import VideoInfo
+from twodown.media.ffmpeg import VideoInfo, probe_video
 from twodown.media.files import replace_atomically
 
 LIVE_DIRECTORY_NAME = "live"
@@ -41,10 +41,18 @@ class StreamDirectory:
     def generate_upload_path(self) -> Path:
         return self.path / f"{uuid4().hex}.upload"
 
-    def add_upload(self, upload: Upload) -> None:
-        """List `upload` as pending. Its file must be complete."""
-        with replace_atomically(self.path / f"{upload.file_name}.json") as path:
-            path.write_text(upload.model_dump_json())
+    def add_upload(self, path: Path, sequence: int, recorded_at: datetime) -> None:
+        """List the complete file at `path` as pending, or delete it if `probe_video` raises."""
+        try:
+            video = probe_video(path)
+        except Exception:
+            path.unlink(missing_ok=True)
+            raise
+        upload = Upload(
+            sequence=sequence, recorded_at=recorded_at, file_name=path.name, video=video
+        )
+        with replace_atomically(self.path / f"{path.name}.json") as manifest_path:
+            manifest_path.write_text(upload.model_dump_json())
 
     def list_uploads(self) -> list[Upload]:
         """Return the pending uploads in sequence order."""
