@@ -10,6 +10,13 @@ import {getButton, getField} from './support/setUpRound';
 
 const MARKUP = '<img src=x>';
 
+/** The front nine has 30 bets. */
+const LONG_TREE = {
+  holeWinners: 'AAAAABB',
+  autoPressMode: 'degenerate',
+  pressTrigger: 1,
+} as const;
+
 const test = base.extend({
   /** Opens the watch page of a new round. A breach of its security policy fails the test. */
   watchRound: async ({openBrowser}, provide) => {
@@ -55,6 +62,31 @@ test('shows scores and the press that they open, live', async ({
 
   await expect(getScoreboard(page)).toContainText('A 2 UP');
   await expect(page.getByText('Auto · B was 2 down after 2')).toBeVisible();
+});
+
+test('lists the rest of a long segment on request', async ({watchRound}) => {
+  const {page} = await watchRound(LONG_TREE);
+  await openTab(page, 'Presses');
+  const frontNine = page.locator('section', {hasText: 'Front nine'});
+  await expect(frontNine.getByRole('listitem')).toHaveCount(20);
+
+  await frontNine.getByRole('button', {name: 'Show all 30 bets'}).click();
+
+  await expect(frontNine.getByRole('listitem')).toHaveCount(30);
+});
+
+test('keeps a long segment expanded when a score arrives', async ({
+  watchRound,
+}) => {
+  const {host, round, page} = await watchRound(LONG_TREE);
+  await openTab(page, 'Presses');
+  const frontNine = page.locator('section', {hasText: 'Front nine'});
+  await frontNine.getByRole('button').click();
+
+  await host.writeScores(round, buildCardScores('AAAAABBH', round.players));
+
+  await expect(getScoreboard(page)).toContainText('Thru 8');
+  await expect(frontNine.getByRole('listitem')).toHaveCount(30);
 });
 
 test('shows the result when the host finishes', async ({watchRound}) => {

@@ -1,6 +1,11 @@
 import {createElement as createSvgElement, type IconNode} from 'lucide';
+import morphdom from 'morphdom';
 
 export type Child = Node | string | null | undefined | false;
+
+function isPresent(child: Child): child is Node | string {
+  return Boolean(child);
+}
 
 /**
  * Builds an element from a class name or attributes. String children become
@@ -12,20 +17,30 @@ export function createElement<Tag extends keyof HTMLElementTagNameMap>(
   ...children: Child[]
 ): HTMLElementTagNameMap[Tag] {
   const element = document.createElement(tag);
-  const entries = Object.entries(
-    typeof attributes === 'string' ? {class: attributes} : attributes,
-  );
-  for (const [name, value] of entries) {
-    element.setAttribute(name, value);
+  if (typeof attributes !== 'string') {
+    for (const [name, value] of Object.entries(attributes)) {
+      element.setAttribute(name, value);
+    }
+  } else if (attributes) {
+    element.className = attributes;
   }
-  setChildren(element, ...children);
+  element.append(...children.filter(isPresent));
   return element;
 }
 
 export function setChildren(parent: Element, ...children: Child[]): void {
-  parent.replaceChildren(
-    ...children.filter((child): child is Node | string => Boolean(child)),
-  );
+  parent.replaceChildren(...children.filter(isPresent));
+}
+
+/**
+ * Edits the nodes in `parent` to match `children`, so that only the changes are
+ * laid out. A reused node keeps its own event listeners.
+ */
+export function patchChildren(parent: Element, ...children: Child[]): void {
+  morphdom(parent, createElement('div', '', ...children), {
+    childrenOnly: true,
+    onBeforeElUpdated: (current, next) => !current.isEqualNode(next),
+  });
 }
 
 export function getElement(id: string): HTMLElement {

@@ -1,4 +1,4 @@
-import {SEGMENTS, type Bet} from 'domain/nassau';
+import {SEGMENTS, type Bet, type Segment} from 'domain/nassau';
 import {
   formatBetHoles,
   formatBetKind,
@@ -10,10 +10,15 @@ import {
   type Match,
 } from 'features/match';
 import {match as matchStrings} from 'i18n/en/match';
+import {watch as watchStrings} from 'i18n/en/watch';
+import {interpolate} from 'i18n/interpolate';
 
-import {createElement, setChildren} from './dom';
+import {createButton, createElement, patchChildren} from './dom';
 import {createBetStatusPill} from './scoreboard';
 import type {MountTab} from './tabs';
+
+/** The bets that a segment lists until the viewer asks for all. */
+const INITIAL_BET_COUNT = 20;
 
 function createBetRow(bet: Bet, match: Match): HTMLElement {
   const progress = [
@@ -34,7 +39,7 @@ function createBetRow(bet: Bet, match: Match): HTMLElement {
       '',
       createElement('strong', '', formatBetKind(bet)),
       createElement('span', 'secondary', ` · ${formatBetHoles(bet)}`),
-      ...details.map(detail => detail && createElement('p', 'caption', detail)),
+      createElement('p', 'caption', details.filter(Boolean).join('\n')),
     ),
     createElement(
       'div',
@@ -45,39 +50,56 @@ function createBetRow(bet: Bet, match: Match): HTMLElement {
   );
 }
 
-/** Nests each bet under its parent. `match.result.bets` lists parents first. */
-function createBetTrees(match: Match): Map<string, HTMLElement> {
-  const itemsByKey = new Map<string, HTMLElement>();
-  const pressListsByKey = new Map<string | null, HTMLElement>();
-  for (const bet of match.result.bets) {
+/** Nests each bet under its parent. `bets` must list parents first. */
+function createBetTree(bets: Bet[], match: Match): HTMLElement {
+  const tree = createElement('ul', 'bet-tree');
+  const listsByParentKey = new Map<string | null, HTMLElement>([[null, tree]]);
+  for (const bet of bets) {
     const pressList = createElement('ul', '');
-    const item = createElement('li', '', createBetRow(bet, match), pressList);
-    itemsByKey.set(bet.key, item);
-    pressListsByKey.set(bet.key, pressList);
-    pressListsByKey.get(bet.parentKey)?.append(item);
+    listsByParentKey.set(bet.key, pressList);
+    listsByParentKey
+      .get(bet.parentKey)
+      ?.append(createElement('li', '', createBetRow(bet, match), pressList));
   }
-  return itemsByKey;
-}
-
-function createSegmentCards(match: Match): HTMLElement[] {
-  const itemsByKey = createBetTrees(match);
-  return SEGMENTS.map(segment =>
-    createElement(
-      'section',
-      'card',
-      createElement('h2', 'overline', matchStrings.segments[segment]),
-      createElement('ul', 'bet-tree', itemsByKey.get(segment)),
-    ),
-  );
+  return tree;
 }
 
 export const mountPresses: MountTab = ({panel}) => {
+  const expandedSegments = new Set<Segment>();
   let latestMatch: Match | undefined;
+
+  function expandSegment(segment: Segment) {
+    expandedSegments.add(segment);
+    renderIfShown();
+  }
+
+  function createSegmentCard(segment: Segment, match: Match): HTMLElement {
+    const bets = match.result.bets.filter(bet => bet.segment === segment);
+    const visibleBets = expandedSegments.has(segment)
+      ? bets
+      : bets.slice(0, INITIAL_BET_COUNT);
+    return createElement(
+      'section',
+      'card',
+      createElement('h2', 'overline', matchStrings.segments[segment]),
+      createBetTree(visibleBets, match),
+      visibleBets.length < bets.length &&
+        createButton(
+          interpolate(watchStrings.showAllBets, {count: bets.length}),
+          'button compact',
+          () => expandSegment(segment),
+        ),
+    );
+  }
 
   // A hidden tree is not drawn: it can hold hundreds of bets.
   function renderIfShown() {
-    if (latestMatch && !panel.hidden) {
-      setChildren(panel, ...createSegmentCards(latestMatch));
+    const match = latestMatch;
+    if (match && !panel.hidden) {
+      patchChildren(
+        panel,
+        ...SEGMENTS.map(segment => createSegmentCard(segment, match)),
+      );
     }
   }
 

@@ -7,7 +7,12 @@ import {
 } from 'features/match';
 import {match as matchStrings} from 'i18n/en/match';
 
-import {createElement, createSpokenText, setChildren, type Child} from './dom';
+import {
+  createElement,
+  createSpokenText,
+  patchChildren,
+  type Child,
+} from './dom';
 import type {MountTab, WatchedRound} from './tabs';
 
 function createRow(
@@ -127,7 +132,7 @@ function createNine({round, match}: WatchedRound, nine: Nine): HTMLElement {
 
 export const mountScorecard: MountTab = ({panel}) => ({
   update: watchedRound =>
-    setChildren(
+    patchChildren(
       panel,
       createNine(watchedRound, 'front'),
       createNine(watchedRound, 'back'),

@@ -20,7 +20,7 @@ import {
   createIcon,
   createSpokenText,
   getElement,
-  setChildren,
+  patchChildren,
 } from './dom';
 import {
   createBetStatusPill,
@@ -132,17 +132,17 @@ function formatDetails({round}: WatchedRound): string {
 /** Draws everything outside the tabs: the heading, the scoreboard and the money. */
 export function renderSummary(watchedRound: WatchedRound): void {
   const {round, match} = watchedRound;
-  setChildren(getElement('course-name'), round.courseName);
-  setChildren(getElement('round-details'), formatDetails(watchedRound));
-  setChildren(
+  patchChildren(getElement('course-name'), round.courseName);
+  patchChildren(getElement('round-details'), formatDetails(watchedRound));
+  patchChildren(
     getElement('round-status'),
     match.isFinished
       ? createElement('span', 'pill tone-gold', matchStrings.scoreboard.final)
       : createElement('span', 'pill tone-sideA', watchStrings.inPlay),
   );
-  setChildren(getElement('scoreboard'), createScoreboard(match));
-  setChildren(getElement('result'), match.isFinished && createResult(match));
-  setChildren(
+  patchChildren(getElement('scoreboard'), createScoreboard(match));
+  patchChildren(getElement('result'), match.isFinished && createResult(match));
+  patchChildren(
     getElement('standings'),
     createElement(
       'section',

@@ -3,6 +3,13 @@
   justify-content: space-between;
   gap: var(--space-sm);
   padding-block: 6px;
+  /* Off-screen rows skip layout: a tree can hold hundreds. */
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 76px;
+
+  .caption {
+    white-space: pre-line;
+  }
 }
 
 .bet-standing {

@@ -3,6 +3,7 @@ export const watch = {
   inPlay: 'In play',
   updated: 'Card updated %{age}',
   closedBets: 'Closed bets so far',
+  showAllBets: 'Show all %{count} bets',
   reconnecting: 'Reconnecting – the card may be behind',
   useSunlight: 'Use the Sunlight theme',
   useDark: 'Use the dark theme',
