@@ -55,6 +55,19 @@ test('the app plays the stream', async ({broadcast, openPhone}) => {
   await expectPlaybackToAdvance(viewer, 10);
 });
 
+test('the app turns the sound on and off', async ({broadcast, openPhone}) => {
+  const viewer = await openPhone();
+  await joinRound(viewer, broadcast.code, {displayName: 'Priya'});
+  await openStreamTab(viewer);
+  await expectPlaybackToAdvance(viewer, 1);
+
+  await getButton(viewer, 'Turn sound on').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
+
+  await getButton(viewer, 'Mute').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', true);
+});
+
 test('the watch page turns the sound on and off', async ({viewer}) => {
   await getButton(viewer, 'Turn sound on').click();
   await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
