@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@reduxjs',
   '@dr.pogodin',
   '@sayem314',
+  '@shopify/flash-list',
   'immer',
   'lucide-react-native',
   'react-error-boundary',
@@ -19,7 +20,10 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 30_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [

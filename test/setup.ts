@@ -1,3 +1,4 @@
+import {cleanup} from '@testing-library/react-native/pure';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,3 +23,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The automatic cleanup first yields, which lets a list's timers fire outside act().
+afterEach(cleanup);

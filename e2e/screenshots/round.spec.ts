@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {LARGEST_TREE} from 'test/largestTree';
 import {buildScores} from 'test/nassau';
 
 import {hostRound, registerDevice} from '../support/api';
@@ -142,13 +143,13 @@ test('long names and the largest stake', async ({openPhone}) => {
 
 test('the 605-bet tree', async ({openPhone}) => {
   const page = await openPhone();
-  const {host, round} = await hostRound({
-    holeWinners: 'AAAAABBBAAABBBAAAA',
-    autoPressMode: 'degenerate',
-    pressTrigger: 1,
-  });
+  const {host, round} = await hostRound(LARGEST_TREE);
   await openRoundAs(page, host, round);
   await captureTab(page, 'Presses', 'round-presses-605');
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 9000);
+  await captureScreen(page, 'round-presses-605-scrolled');
 });
 
 test('Viewer mode', async ({openPhone}) => {

@@ -1,4 +1,5 @@
 import {FOUR_BALL} from 'test/factories';
+import {LARGEST_TREE} from 'test/largestTree';
 import {COURSES} from 'test/nassau';
 
 import {API_URL} from '../support/addresses';
@@ -74,6 +75,14 @@ test('watch page of a finished round with long names and a large stake', async (
 
   await openTab(page, 'Presses');
   await captureWatchPage(page, 'finished-presses');
+});
+
+test('watch page of the 605-bet tree', async ({page}) => {
+  const {round} = await hostRound(LARGEST_TREE);
+  await page.goto(getWatchUrl(round));
+  await openTab(page, 'Presses');
+  await getButton(page, 'Show all 42 bets').focus();
+  await captureWatchPage(page, 'presses-605');
 });
 
 test('pages without a round', async ({page}) => {

@@ -1,5 +1,6 @@
-import {memo, useMemo, useState, type ReactElement} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {useBottomPadding} from 'components/Screen/useBottomPadding';
 import {type Bet, type Segment, SEGMENTS} from 'domain/nassau';
@@ -35,6 +36,9 @@ function buildItems(
   });
 }
 
+const getItemKey = (item: Item) => item.key;
+const getItemType = (item: Item) => item.type;
+
 export type BetSectionsFrame = {
   /** Scrolls with the list, above the first segment. */
   header?: ReactElement | null;
@@ -47,19 +51,7 @@ type Props = BetSectionsFrame & {
   renderBet: (bet: Bet) => ReactElement;
 };
 
-const BetItem = memo(function BetItemView({
-  bet,
-  renderBet,
-}: {bet: Bet} & Pick<Props, 'renderBet'>) {
-  const styles = useStyles();
-  return (
-    <View role="group" aria-label={formatBetName(bet)} style={styles.cardBody}>
-      {renderBet(bet)}
-    </View>
-  );
-});
-
-/** A virtualised list with a card per segment. It scrolls, so it must fill its parent. */
+/** A recycling list with a card per segment. It scrolls, so it must fill its parent. */
 export function BetSections({bets, renderBet, header, footer}: Props) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
@@ -89,20 +81,28 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
           />
         );
       case 'bet':
-        return <BetItem bet={item.bet} renderBet={renderBet} />;
+        return (
+          <View
+            role="group"
+            aria-label={formatBetName(item.bet)}
+            style={styles.cardBody}>
+            {renderBet(item.bet)}
+          </View>
+        );
       case 'footer':
         return <View style={[styles.cardBody, styles.cardBottom]} />;
     }
   }
 
   return (
-    <FlatList
+    <FlashList
       tabIndex={0}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={12}
-      maxToRenderPerBatch={2}
-      windowSize={5}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      // A header that grows, as with a new banner, must stay in view.
+      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.listHeader}
       ListFooterComponent={footer}
