@@ -6,6 +6,7 @@ import {useBottomPadding} from 'components/Screen/useBottomPadding';
 import {type Bet, type Segment, SEGMENTS} from 'domain/nassau';
 import {formatBetName} from 'features/match';
 
+import {AfterCommit} from './AfterCommit';
 import {SegmentHeader} from './SegmentHeader';
 import {useStyles} from './styles';
 
@@ -95,19 +96,21 @@ export function BetSections({bets, renderBet, header, footer}: Props) {
   }
 
   return (
-    <FlashList
-      tabIndex={0}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      // A header that grows, as with a new banner, must stay in view.
-      maintainVisibleContentPosition={{disabled: true}}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.listHeader}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.listFooter}
-      contentContainerStyle={[styles.content, {paddingBottom}]}
-    />
+    <AfterCommit>
+      <FlashList
+        tabIndex={0}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        // A header that grows, as with a new banner, must stay in view.
+        maintainVisibleContentPosition={{disabled: Boolean(header)}}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.listFooter}
+        contentContainerStyle={[styles.content, {paddingBottom}]}
+      />
+    </AfterCommit>
   );
 }
