@@ -75,6 +75,31 @@ test('lists the rest of a long segment on request', async ({watchRound}) => {
   await expect(frontNine.getByRole('listitem')).toHaveCount(30);
 });
 
+test("lists the base bet's own presses in a shortened segment", async ({
+  watchRound,
+}) => {
+  const {host, round, page} = await watchRound(LONG_TREE);
+  await openTab(page, 'Presses');
+
+  await host.openPress(round, {parentKey: 'front', startHole: 8});
+
+  await expect(page.getByText(/^Manual/)).toBeVisible();
+});
+
+test('shortens a segment again from the same focused button', async ({
+  watchRound,
+}) => {
+  const {page} = await watchRound(LONG_TREE);
+  await openTab(page, 'Presses');
+  const frontNine = page.locator('section', {hasText: 'Front nine'});
+  await frontNine.getByRole('button').press('Enter');
+  await expect(frontNine.getByRole('listitem')).toHaveCount(30);
+
+  await page.keyboard.press('Enter');
+
+  await expect(frontNine.getByRole('listitem')).toHaveCount(20);
+});
+
 test('keeps a long segment expanded when a score arrives', async ({
   watchRound,
 }) => {

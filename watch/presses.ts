@@ -17,8 +17,15 @@ import {createButton, createElement, patchChildren} from './dom';
 import {createBetStatusPill} from './scoreboard';
 import type {MountTab} from './tabs';
 
-/** The bets that a segment lists until the viewer asks for all. */
-const INITIAL_BET_COUNT = 20;
+const COLLAPSED_BET_COUNT = 20;
+
+/** Returns the `COLLAPSED_BET_COUNT` bets nearest to the base bet, in tree order. */
+function getShallowestBets(bets: Bet[]): Bet[] {
+  const shallowestBets = new Set(
+    [...bets].sort((a, b) => a.depth - b.depth).slice(0, COLLAPSED_BET_COUNT),
+  );
+  return bets.filter(bet => shallowestBets.has(bet));
+}
 
 function createBetRow(bet: Bet, match: Match): HTMLElement {
   const progress = [
@@ -68,27 +75,33 @@ export const mountPresses: MountTab = ({panel}) => {
   const expandedSegments = new Set<Segment>();
   let latestMatch: Match | undefined;
 
-  function expandSegment(segment: Segment) {
-    expandedSegments.add(segment);
+  function toggleSegment(segment: Segment) {
+    if (!expandedSegments.delete(segment)) {
+      expandedSegments.add(segment);
+    }
     renderIfShown();
   }
 
   function createSegmentCard(segment: Segment, match: Match): HTMLElement {
     const bets = match.result.bets.filter(bet => bet.segment === segment);
-    const visibleBets = expandedSegments.has(segment)
-      ? bets
-      : bets.slice(0, INITIAL_BET_COUNT);
+    const isExpanded = expandedSegments.has(segment);
     return createElement(
       'section',
       'card',
-      createElement('h2', 'overline', matchStrings.segments[segment]),
-      createBetTree(visibleBets, match),
-      visibleBets.length < bets.length &&
-        createButton(
-          interpolate(watchStrings.showAllBets, {count: bets.length}),
-          'button compact',
-          () => expandSegment(segment),
-        ),
+      createElement(
+        'div',
+        'segment-header',
+        createElement('h2', 'overline', matchStrings.segments[segment]),
+        bets.length > COLLAPSED_BET_COUNT &&
+          createButton(
+            isExpanded
+              ? watchStrings.showFewerBets
+              : interpolate(watchStrings.showAllBets, {count: bets.length}),
+            'button compact',
+            () => toggleSegment(segment),
+          ),
+      ),
+      createBetTree(isExpanded ? bets : getShallowestBets(bets), match),
     );
   }
 

@@ -1,3 +1,10 @@
+.segment-header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-sm);
+}
+
 .bet {
   display: flex;
   justify-content: space-between;

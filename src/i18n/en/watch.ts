@@ -4,6 +4,7 @@ export const watch = {
   updated: 'Card updated %{age}',
   closedBets: 'Closed bets so far',
   showAllBets: 'Show all %{count} bets',
+  showFewerBets: 'Show fewer bets',
   reconnecting: 'Reconnecting – the card may be behind',
   useSunlight: 'Use the Sunlight theme',
   useDark: 'Use the dark theme',
