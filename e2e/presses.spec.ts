@@ -37,7 +37,9 @@ test('the 605-bet tree scrolls to its end', async ({openPhone}) => {
   await expect(page.getByLabel('Total, Press, Hole 18').last()).toBeVisible();
 });
 
-test('a recycled row presses the bet that it shows', async ({openPhone}) => {
+test('a row far down the tree presses the bet that it shows', async ({
+  openPhone,
+}) => {
   const {host, round} = await hostRound({
     ...LARGEST_TREE,
     holeWinners: 'AAAAABBH',

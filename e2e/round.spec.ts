@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 
 import {API_URL} from './support/addresses';
 import {hostRound, registerDevice} from './support/api';
+import {fillStorage} from './support/fillStorage';
 import {expect, test} from './support/fixtures';
 import {
   getHoleScores,
@@ -183,6 +184,20 @@ test('a manual press reaches a viewer', async ({openPhone}) => {
   await page.getByRole('button', {name: /^Front nine/}).click();
 
   await expect(viewer.getByText('Manual · A was 1 down after 1')).toBeVisible();
+});
+
+test('a full storage tells the user that saving failed', async ({
+  openPhone,
+}) => {
+  const page = await openPhone();
+  const {host, round} = await hostRound();
+  await openRoundAs(page, host, round);
+  await page.context().setOffline(true);
+  await fillStorage(page);
+
+  await scoreHole(page, {Alex: 4});
+
+  await expect(page.getByText(/Couldn’t save/).last()).toBeVisible();
 });
 
 test('a swipe moves to the next tab', async ({openPhone}) => {

@@ -1,24 +1,13 @@
-import type {Page} from '@playwright/test';
-
 import {ALEX, SAM} from 'test/factories';
 
 import {hostRound, registerDevice} from '../support/api';
 import {captureScreen} from '../support/captureScreen';
+import {fillStorage} from '../support/fillStorage';
 import {expect, test} from '../support/fixtures';
 import {openRoundAs} from '../support/openRoundAs';
 import {scoreHole} from '../support/scoreHole';
 import {getButton} from '../support/setUpRound';
 import {writeStorage} from '../support/writeStorage';
-
-/** async-storage uses IndexedDB in a browser. */
-function fillStorage(page: Page) {
-  return page.evaluate(() => {
-    IDBObjectStore.prototype.put = function (this: IDBObjectStore) {
-      this.transaction.commit();
-      throw new DOMException('The disk is full', 'QuotaExceededError');
-    };
-  });
-}
 
 test('a round with full storage and no signal', async ({openPhone}) => {
   const {host, round} = await hostRound({holeWinners: 'AB'});
