@@ -16,6 +16,12 @@ from twodown.settings import Settings
 SERVER_DIRECTORY = Path(__file__).parent.parent
 START_TIMEOUT_SECONDS = 90
 STOP_TIMEOUT_SECONDS = 30
+# Replaces the defaults of DevSettings that a production entry point refuses.
+PRODUCTION_OVERRIDES = {
+    "operator_email": "operator@twodown.example",
+    "mail_from": "server@twodown.example",
+    "app_store_id": None,
+}
 
 
 def find_free_port() -> int:
@@ -74,7 +80,9 @@ class Program:
 
 def build_environment(settings: Settings) -> dict[str, str]:
     """Return the variables that make a production entry point load `settings`."""
-    values = settings.model_dump(mode="json", exclude_none=True, exclude={"mail_password"})
+    values = settings.model_copy(update=PRODUCTION_OVERRIDES).model_dump(
+        mode="json", exclude_none=True, exclude={"mail_password"}
+    )
     return {
         name.upper(): str(value) for name, value in values.items() if not isinstance(value, list)
     }

@@ -3,7 +3,6 @@
 import argparse
 import gc
 import os
-from urllib.parse import urlsplit
 
 import uvicorn
 from fastapi import FastAPI
@@ -12,6 +11,7 @@ from pydantic import ValidationError
 from twodown.app import create_app
 from twodown.billing.stores import create_purchase_verifiers
 from twodown.context import Integrations
+from twodown.development_values import find_development_values
 from twodown.logs import configure_logging
 from twodown.settings import Settings
 
@@ -30,16 +30,6 @@ def load_production_settings() -> Settings:
     if problems:
         raise SystemExit("Invalid settings. " + "; ".join(problems))
     return settings
-
-
-def find_development_values(settings: Settings) -> list[str]:
-    public_url = urlsplit(settings.public_url)
-    problems = []
-    if public_url.scheme != "https" or public_url.hostname in {"localhost", "127.0.0.1", "::1"}:
-        problems.append(f"PUBLIC_URL: must be a public https address, got {settings.public_url}")
-    if not settings.media_directory.is_absolute():
-        problems.append(f"MEDIA_DIRECTORY: must be absolute, got {settings.media_directory}")
-    return problems
 
 
 def configure_production() -> tuple[Settings, Integrations]:

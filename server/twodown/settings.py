@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings
 
 from twodown.billing.settings import BillingSettings
@@ -39,7 +39,8 @@ class CoreSettings(BaseSettings):
     report_rate_limit: RateLimit = "60/hour"
 
     operator_email: str
-    mail_from: str
+    # The mail library applies the same validation, but only when it sends.
+    mail_from: EmailStr
     mail_server: str
     mail_port: int = 587
     mail_username: str = ""

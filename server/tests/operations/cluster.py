@@ -1,4 +1,4 @@
-"""A whole deployment on instances of its own: PostgreSQL, Redis, two APIs and a worker."""
+"""A whole deployment on instances of its own: PostgreSQL, Redis, two APIs and Celery."""
 
 import os
 import shutil
@@ -14,10 +14,14 @@ from dev.databases import prepare_database
 from dev.settings import DevSettings
 from tests.mail import Inbox, receive_mail
 from tests.processes import ApiProgram, Program, build_environment, find_free_port, is_listening
+from twodown.settings import Settings
+
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "twodown.main_worker"]
 
 
 @dataclass
 class Cluster:
+    settings: Settings
     postgres: Program
     redis: Program
     writer_api: ApiProgram
@@ -76,10 +80,17 @@ def create_redis(directory, port):
 
 
 def create_worker(directory, settings):
-    celery = [sys.executable, "-m", "celery", "--app", "twodown.main_worker"]
     return Program(
-        command=[*celery, "worker", "--pool", "threads", "--without-mingle"],
+        command=[*CELERY_COMMAND, "worker", "--pool", "threads", "--without-mingle"],
         log_path=directory / "worker.log",
+        environment=build_environment(settings),
+    )
+
+
+def create_scheduler(directory, settings):
+    return Program(
+        command=[*CELERY_COMMAND, "beat", "--schedule", directory / "schedule"],
+        log_path=directory / "scheduler.log",
         environment=build_environment(settings),
     )
 
@@ -92,6 +103,7 @@ def run_cluster():
         settings = DevSettings(
             database_url=f"postgresql://twodown@127.0.0.1:{postgres_port}/twodown",
             redis_url=f"redis://127.0.0.1:{redis_port}",
+            redis_prefix="twodown",
             public_url="https://twodown.test",
             media_directory=directory / "media",
             log_level="INFO",
@@ -103,6 +115,7 @@ def run_cluster():
         redis = stack.enter_context(create_redis(directory, redis_port))
         prepare_database(settings.database_url)
         yield Cluster(
+            settings=settings,
             postgres=postgres,
             redis=redis,
             inbox=inbox,

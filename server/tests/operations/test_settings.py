@@ -1,5 +1,6 @@
 import pytest
 
+from dev.settings import DevSettings
 from twodown.main import load_production_settings
 
 PRODUCTION_ENVIRONMENT = {
@@ -7,8 +8,8 @@ PRODUCTION_ENVIRONMENT = {
     "REDIS_URL": "redis://redis.internal",
     "PUBLIC_URL": "https://twodown.test/",
     "MEDIA_DIRECTORY": "/srv/twodown/media",
-    "OPERATOR_EMAIL": "reports@twodown.test",
-    "MAIL_FROM": "server@twodown.test",
+    "OPERATOR_EMAIL": "reports@twodown.example",
+    "MAIL_FROM": "server@twodown.example",
     "MAIL_SERVER": "smtp.twodown.test",
 }
 
@@ -34,9 +35,16 @@ def test_missing_setting_is_named(monkeypatch, name):
 @pytest.mark.parametrize(
     ("name", "value"),
     [
-        ("PUBLIC_URL", "http://localhost:8000"),
+        ("PUBLIC_URL", "https://localhost:8000"),
+        ("PUBLIC_URL", "https://app.localhost"),
+        ("PUBLIC_URL", "https://127.0.0.2"),
+        ("PUBLIC_URL", "https://[::1]"),
+        ("PUBLIC_URL", "https://twodown.example.com"),
         ("PUBLIC_URL", "http://twodown.test"),
         ("MEDIA_DIRECTORY", ".media"),
+        ("OPERATOR_EMAIL", "reports@Example.org"),
+        ("MAIL_FROM", "server@mail.example.net"),
+        ("MAIL_FROM", "server@localhost"),
         ("CHAT_RATE_LIMIT", "often"),
         ("GOOGLE_PACKAGE_NAME", "com.twodown.app"),
     ],
@@ -46,6 +54,39 @@ def test_development_or_invalid_value_is_named(monkeypatch, name, value):
 
     with pytest.raises(SystemExit, match=name):
         load_production_settings()
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "PUBLIC_URL",
+        "MEDIA_DIRECTORY",
+        "OPERATOR_EMAIL",
+        "MAIL_FROM",
+        "REDIS_PREFIX",
+        "APP_STORE_ID",
+    ],
+)
+def test_development_default_is_named(monkeypatch, name):
+    monkeypatch.setenv(name, str(DevSettings.model_fields[name.lower()].default))
+
+    with pytest.raises(SystemExit, match=name):
+        load_production_settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "postgresql:///twodown"),
+        ("REDIS_URL", "redis://localhost:6379"),
+        ("MAIL_SERVER", "localhost"),
+        ("OPERATOR_EMAIL", "reports@counterexample.com"),
+    ],
+)
+def test_value_that_production_can_use_loads(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    assert getattr(load_production_settings(), name.lower()) == value
 
 
 def test_refusal_does_not_print_a_password(monkeypatch):
