@@ -171,7 +171,9 @@ async def post_message(
     return await phone.post(f"/rounds/{golf_round['id']}/chat", json=body)
 
 
-async def report_new_message(phone: AsyncClient, golf_round: Json) -> Response:
-    message = read_json(await post_message(phone, golf_round))
-    body = {"id": create_id(), "targetType": "message", "targetId": message["id"]}
+async def report_new_message(
+    phone: AsyncClient, golf_round: Json, text: str = "Nice putt", **overrides: Any
+) -> Response:
+    message = read_json(await post_message(phone, golf_round, text))
+    body = {"id": create_id(), "targetType": "message", "targetId": message["id"], **overrides}
     return await phone.post(f"/rounds/{golf_round['code']}/reports", json=body)

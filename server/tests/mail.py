@@ -8,7 +8,12 @@ from tests.processes import find_free_port
 
 
 class Inbox(list):
+    # An SMTP reply with which to refuse each mail.
+    refusal = None
+
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name
+        if self.refusal:
+            return self.refusal
         self.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
         return "250 OK"
 

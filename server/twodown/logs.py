@@ -14,6 +14,13 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
 
 
+def redact_task_exception(record: logging.LogRecord) -> bool:
+    """Remove the exception's message from the line that Celery logs for a failed task."""
+    if isinstance(record.args, dict) and "exc" in record.args:
+        record.args = {**record.args, "exc": "<redacted>"}
+    return True
+
+
 def configure_logging(level: str, renderers: list[Processor] | None = None) -> None:
     """Send our logs and the libraries' to stdout, as JSON lines unless `renderers` is given."""
     renderers = renderers or [
@@ -38,6 +45,7 @@ def configure_logging(level: str, renderers: list[Processor] | None = None) -> N
         )
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
+    logging.getLogger("celery.app.trace").addFilter(redact_task_exception)
     # At INFO these loggers print request paths, which hold codes and purchase tokens.
     for name in ("uvicorn", "uvicorn.access", "uvicorn.error", "httpx"):
         library_logger = logging.getLogger(name)

@@ -4,10 +4,12 @@ import asyncio
 import json
 import signal
 from contextlib import asynccontextmanager
+from uuid import UUID
 
 import pytest
 from websockets import ConnectionClosed
 
+from tests.billing.factories import build_fake_purchase
 from tests.factories import (
     Phone,
     build_card,
@@ -17,12 +19,20 @@ from tests.factories import (
     post_message,
     put_scores,
     read_error,
+    read_json,
     register_phone,
     report_new_message,
 )
+from tests.media.clips import create_clip
+from tests.moments.factories import get_upload, list_moments, upload_moment
 from tests.operations.clients import Scorer, Viewer
-from tests.operations.cluster import run_cluster
+from tests.operations.cluster import create_scheduler, run_cluster
 from tests.servers import open_socket, receive_event, wait_until
+from twodown.billing.schemas import PurchaseCreate
+from twodown.billing.service import register_purchase
+from twodown.context import Resources
+from twodown.moments.storage import VIDEO_NAME
+from twodown.task_queue import create_celery
 
 
 @pytest.fixture(scope="module")
@@ -44,6 +54,31 @@ async def host(cluster):
 
         await wait_until(is_ready)
         yield await register_phone(client)
+
+
+@pytest.fixture
+async def subscribed_host(cluster, host, integrations):
+    """The cluster's APIs have no store, so this process registers the purchase."""
+    resources = Resources(cluster.settings, integrations, create_celery(cluster.settings))
+    async with resources.open_context() as context:
+        purchase = PurchaseCreate(**build_fake_purchase())
+        await register_purchase(context, UUID(host.device_id), purchase)
+    await resources.close()
+    return host
+
+
+@pytest.fixture
+def scheduler(cluster, tmp_path):
+    with create_scheduler(tmp_path, cluster.settings) as scheduler:
+        yield scheduler
+
+
+@pytest.fixture
+def slow_clip(tmp_path):
+    """The bytes of a clip that takes seconds to transcode."""
+    path = tmp_path / "clip.mp4"
+    create_clip(path, duration_seconds=15, width=1280, height=720, video_codec="mpeg4")
+    return path.read_bytes()
 
 
 @pytest.fixture
@@ -159,6 +194,56 @@ async def test_shutdown_completes_a_request_in_flight(cluster, host, golf_round)
 
     async with stop_temporarily(cluster.writer_api):
         assert response.status_code == 200
+
+
+@pytest.mark.usefixtures("scheduler")
+async def test_moment_is_published_after_the_worker_is_killed_mid_conversion(
+    cluster, subscribed_host, golf_round, slow_clip
+):
+    upload = read_json(await upload_moment(subscribed_host, golf_round, slow_clip))
+    await wait_until(lambda: any(cluster.settings.media_directory.rglob(VIDEO_NAME)), 60)
+
+    async with stop_temporarily(cluster.worker, signal.SIGKILL):
+        assert (await get_upload(subscribed_host, upload))["status"] == "processing"
+
+    [moment] = await wait_until(lambda: list_moments(subscribed_host, golf_round), 120)
+    assert (moment["id"], round(moment["durationSec"])) == (upload["id"], 15)
+    assert (await subscribed_host.get(moment["videoUrl"])).status_code == 200
+
+
+async def test_worker_log_holds_no_reported_text_or_code(cluster, host, golf_round):
+    def count_completed_tasks():
+        return cluster.worker.log_path.read_text().count("succeeded")
+
+    initial_count = count_completed_tasks()
+
+    await report_new_message(host, golf_round, text="private words")
+
+    [mail] = await wait_for_mail(cluster, golf_round)
+    assert "private words" in mail.get_body(["plain"]).get_content()
+    await wait_until(lambda: count_completed_tasks() > initial_count)
+    log_text = cluster.worker.log_path.read_text()
+    assert [secret for secret in ("private words", golf_round["code"]) if secret in log_text] == []
+
+
+async def test_worker_log_omits_the_message_of_a_failure(cluster, host, golf_round, monkeypatch):
+    monkeypatch.setattr(cluster.inbox, "refusal", "554 Spam: private words")
+
+    await report_new_message(host, golf_round, text="private words")
+
+    await wait_until(lambda: "SMTPDataError" in cluster.worker.log_path.read_text())
+    assert "private words" not in cluster.worker.log_path.read_text()
+
+
+async def test_socket_is_closed_by_a_frame_one_byte_over_the_limit(open_viewer_socket):
+    async with open_viewer_socket() as connection:
+        await connection.send("x" * 1024)
+        await (await connection.ping())
+
+        await connection.send("x" * 1025)
+
+        with pytest.raises(ConnectionClosed, match="1009"):
+            await receive_event(connection, "state")
 
 
 async def test_report_made_while_the_worker_is_down_is_mailed_later(cluster, host, golf_round):
