@@ -1,12 +1,17 @@
 import asyncio
+from contextlib import AsyncExitStack
 
 import httpx
 import pytest
 from starlette.requests import HTTPConnection
 
+from tests.billing.factories import subscribe_device
+from tests.duels.factories import Group, post_duel
 from tests.factories import (
+    build_card,
     build_round,
     build_score,
+    create_id,
     create_round,
     get_round,
     join_round,
@@ -15,8 +20,9 @@ from tests.factories import (
     read_error,
     report_new_message,
 )
+from tests.live.factories import create_subscribed_round, post_session
 from tests.processes import ApiProgram
-from tests.servers import wait_until
+from tests.servers import open_socket, receive_event, wait_until
 from twodown.rate_limits import get_client_address
 from twodown.settings import Settings
 
@@ -32,11 +38,20 @@ REQUESTS_BY_LIMIT = {
     ),
     "chat": post_message,
     "report": report_new_message,
+    "live_start": post_session,
 }
+
+
+@pytest.fixture
+def default_address_limits(settings):
+    """Restores production's values, which DevSettings raises."""
+    for name in ("registration_rate_limit", "failed_lookup_rate_limit"):
+        setattr(settings, name, Settings.model_fields[name].default)
 
 
 @pytest.mark.parametrize("limit_name", REQUESTS_BY_LIMIT)
 async def test_rate_limit_refuses_with_a_retry_delay(settings, host, golf_round, limit_name):
+    await subscribe_device(host)
     setattr(settings, f"{limit_name}_rate_limit", "2/hour")
 
     responses = [await REQUESTS_BY_LIMIT[limit_name](host, golf_round) for _ in range(3)]
@@ -46,10 +61,50 @@ async def test_rate_limit_refuses_with_a_retry_delay(settings, host, golf_round,
     assert 0 < int(responses[2].headers["Retry-After"]) <= 3600
 
 
-async def test_default_limits_admit_a_clubhouse_behind_one_address(settings, create_phone):
-    for name in ("registration_rate_limit", "failed_lookup_rate_limit"):
-        setattr(settings, name, Settings.model_fields[name].default)
+async def test_duel_creation_is_limited_apart_from_round_creation(settings, host):
+    groups = [Group(host, await create_round(host)) for _ in range(2)]
+    settings.round_creation_rate_limit = "1/hour"
+    await create_round(host)
 
+    responses = [await post_duel(group) for group in groups]
+
+    assert responses[0].status_code == 201
+    assert read_error(responses[1]) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize("limit_name", ["round_creation", "join", "chat", "live_start"])
+async def test_limited_device_does_not_limit_another_at_its_address(
+    settings, create_phone, limit_name
+):
+    phone, other_phone = await create_phone(), await create_phone()
+    golf_round = await create_subscribed_round(phone)
+    other_round = await create_subscribed_round(other_phone)
+    setattr(settings, f"{limit_name}_rate_limit", "1/hour")
+    send_request = REQUESTS_BY_LIMIT[limit_name]
+    await send_request(phone, golf_round)
+
+    assert read_error(await send_request(phone, golf_round)) == (429, "rate_limited")
+    assert (await send_request(other_phone, other_round)).is_success
+
+
+@pytest.mark.usefixtures("default_address_limits")
+async def test_default_limits_admit_many_sockets_from_one_address(server_url, host, golf_round):
+    socket_count = 250  # More than the limit on failed lookups.
+    path = f"/rounds/{golf_round['code']}/socket"
+
+    async with AsyncExitStack() as stack:
+        connections = [
+            await stack.enter_async_context(open_socket(server_url, path))
+            for _ in range(socket_count)
+        ]
+        await put_scores(host, golf_round, build_score(golf_round, gross=6))
+        events = [await receive_event(connection, "score") for connection in connections]
+
+    assert [event["scores"][0]["gross"] for event in events] == [6] * socket_count
+
+
+@pytest.mark.usefixtures("default_address_limits")
+async def test_default_limits_admit_a_clubhouse_behind_one_address(create_phone):
     async def play_round():
         host, guest = await create_phone(), await create_phone()
         golf_round = await create_round(host)
@@ -97,16 +152,44 @@ def test_ipv6_client_is_limited_by_its_network(host_address, expected_key):
     assert get_client_address(connection) == expected_key
 
 
-@pytest.mark.parametrize(("path", "limit_bytes"), [("chat", 256 * 1024), ("finish", 1024 * 1024)])
-async def test_body_is_refused_one_byte_over_its_limit(host, golf_round, path, limit_bytes):
-    url = f"/rounds/{golf_round['id']}/{path}"
+@pytest.mark.parametrize(
+    ("method", "path", "limit_bytes"),
+    [
+        ("POST", "/rounds/{}/chat", 256 * 1024),
+        ("POST", "/rounds/{}/finish", 1024 * 1024),
+        ("PUT", "/duels/{}/settlement", 1024 * 1024),
+    ],
+)
+async def test_body_is_refused_one_byte_over_its_limit(host, method, path, limit_bytes):
+    url = path.format(create_id())
 
     responses = [
-        await host.post(url, content=b"{}".ljust(size), headers=JSON_HEADERS)
+        await host.request(method, url, content=b"{}".ljust(size), headers=JSON_HEADERS)
         for size in (limit_bytes, limit_bytes + 1)
     ]
 
     assert [*map(read_error, responses)] == [(422, "invalid_request"), (413, "body_too_large")]
+
+
+async def test_score_write_is_refused_one_cell_over_a_full_card(host):
+    golf_round = await create_round(host, player_count=4)
+    card = build_card(golf_round)
+    extra_score = build_score(golf_round, playerId=create_id())
+
+    full_response = await put_scores(host, golf_round, *card)
+    excess_response = await put_scores(host, golf_round, *card, extra_score)
+
+    assert (len(card), full_response.status_code) == (72, 200)
+    assert read_error(excess_response) == (422, "invalid_request")
+    assert "at most 72" in excess_response.json()["message"]
+
+
+@pytest.mark.parametrize("collection", ["chat", "moments"])
+async def test_page_size_is_refused_over_100(client, golf_round, collection):
+    url = f"/rounds/{golf_round['code']}/{collection}"
+
+    assert (await client.get(url, params={"limit": 100})).status_code == 200
+    assert read_error(await client.get(url, params={"limit": 101})) == (422, "invalid_request")
 
 
 async def test_chunked_body_is_refused_before_it_is_read_whole(client):
