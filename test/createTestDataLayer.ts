@@ -37,7 +37,12 @@ export async function createTestDataLayer({
     queries: {...queries, gcTime: Infinity, retry: false},
     mutations: {...mutations, gcTime: Infinity},
   });
-  cleanups.push(dataLayer.stop, fakeApi.failUnansweredRequests);
+  // `flushState` clears redux-persist's throttle timers, which outlive `stop`.
+  cleanups.push(
+    dataLayer.stop,
+    dataLayer.flushState,
+    fakeApi.failUnansweredRequests,
+  );
   await dataLayer.ready;
   const {dispatch, getState} = dataLayer.store;
   rounds.forEach(snapshot => dispatch(roundActions.roundAdded(snapshot)));
