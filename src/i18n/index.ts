@@ -13,7 +13,10 @@ type KeyPaths<Strings> = {
 
 export type TranslationKey = KeyPaths<typeof en>;
 
-const i18n = new I18n({en});
+const i18n = new I18n();
+
+// The constructor would deep-copy every string, which delays start-up.
+i18n.translations = {en};
 
 i18n.interpolate = (_i18n, message, values) => interpolate(message, values);
 
