@@ -40,6 +40,14 @@ const test = base.extend<Fixtures>({
   },
 });
 
+async function expectSoundToToggle(viewer: Page) {
+  await getButton(viewer, 'Turn sound on').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
+
+  await getButton(viewer, 'Mute').click();
+  await expect(getVideo(viewer)).toHaveJSProperty('muted', true);
+}
+
 test.describe.configure({timeout: 180_000});
 
 test('the watch page plays the stream', async ({viewer}) => {
@@ -61,19 +69,11 @@ test('the app turns the sound on and off', async ({broadcast, openPhone}) => {
   await openStreamTab(viewer);
   await expectPlaybackToAdvance(viewer, 1);
 
-  await getButton(viewer, 'Turn sound on').click();
-  await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
-
-  await getButton(viewer, 'Mute').click();
-  await expect(getVideo(viewer)).toHaveJSProperty('muted', true);
+  await expectSoundToToggle(viewer);
 });
 
 test('the watch page turns the sound on and off', async ({viewer}) => {
-  await getButton(viewer, 'Turn sound on').click();
-  await expect(getVideo(viewer)).toHaveJSProperty('muted', false);
-
-  await getButton(viewer, 'Mute').click();
-  await expect(getVideo(viewer)).toHaveJSProperty('muted', true);
+  await expectSoundToToggle(viewer);
 });
 
 test('the watch page keeps the scoreboard in full screen', async ({viewer}) => {

@@ -1,6 +1,7 @@
 import {gzipSync} from 'node:zlib';
 
 import {ALEX, buildCardScores, SAM} from 'test/factories';
+import {LARGEST_TREE} from 'test/largestTree';
 
 import {hostRound} from './support/api';
 import {getWatchUrl, joinAsGuest, sendMessage} from './support/chat';
@@ -11,11 +12,7 @@ import {getButton, getField} from './support/setUpRound';
 const MARKUP = '<img src=x>';
 
 /** The front nine has 30 bets. */
-const LONG_TREE = {
-  holeWinners: 'AAAAABB',
-  autoPressMode: 'degenerate',
-  pressTrigger: 1,
-} as const;
+const LONG_TREE = {...LARGEST_TREE, holeWinners: 'AAAAABB'};
 
 const test = base.extend({
   /** Opens the watch page of a new round. A breach of its security policy fails the test. */
