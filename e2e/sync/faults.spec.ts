@@ -127,6 +127,8 @@ test('a phone that was locked for three holes catches up when it wakes', async (
       return 'deliver';
     };
   });
+  // Chat loads after the opening snapshot, which must not be in flight at the lock.
+  await expect.poll(() => guest.getState().chat.threads[id]).toBeDefined();
   // A locked phone's socket looks open and hears nothing.
   guest.network.filterFrame = () => 'drop';
   guest.network.intercept = () => Promise.reject(buildNetworkError());
