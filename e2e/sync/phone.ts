@@ -12,9 +12,10 @@ import {
 import type {AppDispatch} from 'data/redux/store';
 import {findScore} from 'data/sync/snapshot';
 import type {WebSocketLike} from 'data/sync/socket';
-import {createMemoryKeychain, createMemoryStorage} from 'test/memoryStorage';
+import {createMemoryKeychain} from 'test/memoryStorage';
 
 import {API_URL} from '../support/addresses';
+import {createDisk} from './disk';
 
 const RETRY_DELAY_MS = 20;
 const POLL_INTERVAL_MS = 200;
@@ -60,7 +61,7 @@ function createSocket(url: string, network: Network): WebSocketLike {
 }
 
 export async function createPhone() {
-  const storage = createMemoryStorage();
+  const disk = createDisk();
   const keychain = createMemoryKeychain();
   const hardwareId = randomUUID();
   const clock = {skewMs: 0};
@@ -71,12 +72,13 @@ export async function createPhone() {
   };
   const reportedErrors: unknown[] = [];
   const openRoundIds = new Set<string>();
-  let app: {dataLayer: DataLayer; isAlive: boolean};
+  let app: {dataLayer: DataLayer; lifetime: AbortController};
 
   async function launch() {
+    const lifetime = new AbortController();
     const dataLayer = createDataLayer({
       serverUrl: API_URL,
-      storage,
+      storage: disk.openStorage(lifetime.signal),
       keychain,
       device: {getUniqueId: async () => hardwareId},
       crashReporter: {recordError: error => reportedErrors.push(error)},
@@ -85,21 +87,20 @@ export async function createPhone() {
       pollIntervalMs: POLL_INTERVAL_MS,
       createWebSocket: url => createSocket(url, network),
       async fetch(request) {
-        if (!network.isOnline || !launched.isAlive) {
+        if (!network.isOnline || lifetime.signal.aborted) {
           throw buildNetworkError();
         }
         const response = await network.intercept(request, () =>
           fetch(request.clone()),
         );
         // A request outlives the process that sent it, but nobody reads its response.
-        if (!launched.isAlive) {
+        if (lifetime.signal.aborted) {
           throw buildNetworkError();
         }
         return response;
       },
     });
-    const launched = {dataLayer, isAlive: true};
-    app = launched;
+    app = {dataLayer, lifetime};
     await dataLayer.ready;
     openRoundIds.forEach(roundId =>
       dataLayer.subscribeToRound(roundId, () => {}),
@@ -107,7 +108,7 @@ export async function createPhone() {
   }
 
   function quit() {
-    app.isAlive = false;
+    app.lifetime.abort();
     app.dataLayer.stop();
   }
 
@@ -119,12 +120,16 @@ export async function createPhone() {
 
   return {
     clock,
+    disk,
     network,
     keychain,
     reportedErrors,
     dispatch,
     getState,
+    launch,
+    /** Ends the app at once, as a crash would. */
     quit,
+    flushState: () => app.dataLayer.flushState(),
     getRound: (roundId: string) => selectRound(getState(), roundId),
     getInput: (roundId: string) => selectRoundInput(getState(), roundId),
     getNotices: (roundId: string) => selectNotices(getState(), roundId),

@@ -1,5 +1,6 @@
 // The seeded script of a simulated round: who does what, on which phone.
 
+import {randomUUID} from 'node:crypto';
 import {setTimeout as delay} from 'node:timers/promises';
 
 import type {RoundScore} from 'data/api/types';
@@ -22,6 +23,8 @@ const MAX_STEP_DELAY_MS = 25;
 /** Few holes, so that phones often write the same cell. */
 const PLAYED_HOLE_COUNT = 4;
 const MAX_SKEW_MS = 600_000;
+/** Longer than a step, so that a crash often interrupts a write. */
+const MAX_WRITE_DELAY_MS = 40;
 
 const STEP_WEIGHTS = {
   score: 30,
@@ -32,6 +35,7 @@ const STEP_WEIGHTS = {
   finishOrReopen: 2,
   toggleNetwork: 4,
   restart: 2,
+  crash: 3,
   changeClock: 2,
 };
 
@@ -49,6 +53,13 @@ export type Entry = {
   replacedId: string | undefined;
 };
 
+export type PlayedRound = {
+  entries: Entry[];
+  messageTexts: string[];
+  /** The operation ids and message texts that were not yet on disk at a crash. */
+  unsavedValues: Set<string>;
+};
+
 export function skewClock(phone: Phone, random: Random) {
   phone.clock.skewMs = random.getInteger(-MAX_SKEW_MS, MAX_SKEW_MS);
 }
@@ -56,9 +67,10 @@ export function skewClock(phone: Phone, random: Random) {
 export async function playRound(
   {host, scorers, phones, roundId}: Group,
   random: Random,
-) {
+): Promise<PlayedRound> {
   const entries: Entry[] = [];
-  const messageTexts: string[] = [];
+  const messages: {phone: Phone; text: string}[] = [];
+  const unsavedValues = new Set<string>();
   const isActive = () => host.getRound(roundId)?.status === 'active';
   const pickPress = () => ({
     parentKey: random.pickItem(['front', 'total']),
@@ -83,11 +95,10 @@ export async function playRound(
       }
     },
     chat() {
-      const text = `Message ${messageTexts.length}`;
-      messageTexts.push(text);
-      random
-        .pickItem(phones)
-        .dispatch(sendMessage(roundId, {authorName: 'Riley', text}));
+      const phone = random.pickItem(phones);
+      const text = randomUUID();
+      messages.push({phone, text});
+      phone.dispatch(sendMessage(roundId, {authorName: 'Riley', text}));
     },
     press: () => isActive() && host.dispatch(addPress(roundId, pickPress())),
     cancelPress: () =>
@@ -106,12 +117,30 @@ export async function playRound(
       phone.setOnline(!phone.network.isOnline);
     },
     restart: () => random.pickItem(phones).restart(),
+    crash() {
+      const phone = random.pickItem(phones);
+      phone.quit();
+      [
+        ...entries
+          .filter(entry => entry.phone === phone)
+          .map(({score}) => score.operationId),
+        ...messages
+          .filter(message => message.phone === phone)
+          .map(({text}) => text),
+      ]
+        .filter(value => !phone.disk.hasWritten(value))
+        .forEach(value => unsavedValues.add(value));
+      return phone.launch();
+    },
     changeClock: () => skewClock(random.pickItem(phones), random),
   };
 
+  for (const phone of phones) {
+    phone.disk.writeDelayMs = random.getInteger(0, MAX_WRITE_DELAY_MS);
+  }
   for (let index = 0; index < STEP_COUNT; index++) {
     await steps[random.pickWeighted(STEP_WEIGHTS)]();
     await delay(random.getInteger(0, MAX_STEP_DELAY_MS));
   }
-  return {entries, messageTexts};
+  return {entries, messageTexts: messages.map(({text}) => text), unsavedValues};
 }

@@ -16,7 +16,7 @@ import {buildRoundSetup, CASEY, FOUR_BALL, SAM} from 'test/factories';
 import {type ApiDevice, registerDevice} from '../support/api';
 import {injectFaults} from './faultyNetwork';
 import {createPhone, type Phone} from './phone';
-import {type Entry, type Group, playRound, skewClock} from './playRound';
+import {type Group, type PlayedRound, playRound, skewClock} from './playRound';
 import {createRandom, type Random} from './random';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 10);
@@ -65,6 +65,7 @@ async function gatherGroup(
   await viewer.dispatch(watchRound(code));
   const phones = [host, ...players, viewer];
   phones.forEach(phone => phone.openRound(roundId));
+  await Promise.all(phones.map(phone => phone.flushState()));
   return {host, scorers: [host, ...players], phones, roundId, code};
 }
 
@@ -84,16 +85,32 @@ async function listAcceptedIds(
   return histories.flatMap(({edits}) => edits.map(edit => edit.operationId));
 }
 
-/** Each entry is on the server and outranks what it replaced, or its user was told. */
+/** Leaves out the messages that a crash took before they reached the disk or the server. */
+async function listExpectedTexts(
+  observer: ApiDevice,
+  code: string,
+  {messageTexts, unsavedValues}: PlayedRound,
+) {
+  const {messages} = await unwrapResponse(
+    observer.client.GET('/rounds/{code}/chat', {params: {path: {code}}}),
+  );
+  return messageTexts.filter(
+    text =>
+      !unsavedValues.has(text) ||
+      messages.some(message => message.text === text),
+  );
+}
+
+/** Each saved entry is on the server and outranks what it replaced, or its user was told. */
 function expectNoLostEntry(
-  entries: Entry[],
+  {entries, unsavedValues}: PlayedRound,
   round: ServerRound,
   acceptedIds: string[],
 ) {
   for (const {phone, score, replacedId} of entries) {
     if (acceptedIds.includes(score.operationId)) {
       expect(findScore(round.scores, score)?.operationId).not.toBe(replacedId);
-    } else {
+    } else if (!unsavedValues.has(score.operationId)) {
       expect(phone.getNotices(round.id)).toContainEqual(
         expect.objectContaining({
           kind: 'refused',
@@ -151,20 +168,21 @@ async function simulateRound(
   const repairs = phones.map((phone, index) =>
     injectFaults(phone.network, createRandom(`network ${seed} ${index}`)),
   );
-  const {entries, messageTexts} = await playRound(group, random);
+  const played = await playRound(group, random);
   await Promise.all(repairs.map(repair => repair()));
   phones.forEach(phone => phone.setOnline(true));
   await waitUntilSynced(group);
+  const expectedTexts = await listExpectedTexts(observer, code, played);
   // Like a heartbeat, this event shows each phone whether it has missed any other.
   host.dispatch(sendMessage(roundId, {authorName: 'Alex', text: 'Last'}));
-  await expectSameChat(group, [...messageTexts, 'Last']);
+  await expectSameChat(group, [...expectedTexts, 'Last']);
 
-  const playedRound = await getServerRound();
-  await expectSameRound(group, playedRound);
+  const serverRound = await getServerRound();
+  await expectSameRound(group, serverRound);
   expectNoLostEntry(
-    entries,
-    playedRound,
-    await listAcceptedIds(observer, playedRound),
+    played,
+    serverRound,
+    await listAcceptedIds(observer, serverRound),
   );
 
   host.dispatch(reopenRound(roundId));
