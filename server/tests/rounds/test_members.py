@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.factories import (
     build_round,
     build_score,
@@ -88,6 +90,15 @@ async def test_host_sees_who_has_joined(host, viewer, player, golf_round):
         ("Bo", "player"),
         ("Eve", "viewer"),
     ]
+
+
+@pytest.mark.usefixtures("viewer", "player")
+async def test_full_member_list_leaves_out_viewers_first(host, golf_round, monkeypatch):
+    monkeypatch.setattr("twodown.rounds.members.MAX_LISTED_MEMBER_COUNT", 2)
+
+    members = read_json(await host.get(f"/rounds/{golf_round['id']}/members"))["members"]
+
+    assert [member["role"] for member in members] == ["host", "player"]
 
 
 async def test_no_response_reveals_a_device_id(host, player, golf_round):

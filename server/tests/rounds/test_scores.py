@@ -134,6 +134,20 @@ async def test_history_shows_who_changed_a_score(host, player, client, golf_roun
     assert edits == [("Bo", 4), ("Ann", 5)]
 
 
+async def test_history_lists_the_latest_50_edits(host, golf_round):
+    edits = [build_score(golf_round, updatedAt=build_timestamp(minutes=-age)) for age in range(51)]
+    for edit in edits:
+        await put_scores(host, golf_round, edit)
+
+    response = await host.get(
+        f"/rounds/{golf_round['code']}/score-history",
+        params={"playerId": golf_round["players"][0]["id"], "hole": 1},
+    )
+
+    listed_ids = [edit["operationId"] for edit in read_json(response)["edits"]]
+    assert listed_ids == [edit["operationId"] for edit in edits[:50]]
+
+
 async def test_player_cannot_score_once_the_host_disallows_it(host, player, golf_round):
     await patch_round(host, golf_round, playersMayScore=False)
 
