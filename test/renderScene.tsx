@@ -24,7 +24,7 @@ import {createTestServices} from './createTestServices';
 
 export interface RenderOptions extends Pick<
   TestDataOptions,
-  'rounds' | 'fakeApi'
+  'rounds' | 'fakeApi' | 'storage'
 > {
   services?: Partial<Services>;
   /** Runs before the first render, to dispatch actions and script the API. */

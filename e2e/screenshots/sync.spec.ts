@@ -1,4 +1,5 @@
 import {ALEX, SAM} from 'test/factories';
+import storedValues from 'test/fixtures/phoneStorage.v1.json';
 
 import {hostRound, registerDevice} from '../support/api';
 import {captureScreen} from '../support/captureScreen';
@@ -40,6 +41,26 @@ test('Home after a score is refused', async ({openPhone}) => {
 
   await expect(page.getByText(/needs a look/)).toBeVisible();
   await captureScreen(page, 'sync-needs-attention');
+});
+
+test('a past round whose read fails', async ({openPhone}) => {
+  const page = await openPhone();
+  await writeStorage(page, [
+    ['persist:archive', storedValues['persist:archive']],
+  ]);
+  await page.goto('/');
+  const pastRound = page.getByRole('button', {name: /Mid Pines/});
+  await pastRound.waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('I/O error', 'UnknownError');
+    };
+  });
+
+  await pastRound.click();
+
+  await expect(page.getByText('Couldn’t open this round')).toBeVisible();
+  await captureScreen(page, 'sync-load-failed');
 });
 
 test('Home with unreadable storage', async ({openPhone}) => {

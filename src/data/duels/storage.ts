@@ -61,7 +61,7 @@ export function loadDuel(duelId: string): AppThunk<Promise<void>> {
       getStorageKey(duelId),
       storedDuelSchema,
       context,
-    );
+    ).catch(context.reportError);
     if (stored) {
       dispatch(duelActions.snapshotReceived(stored.duel));
     }

@@ -53,16 +53,19 @@ async function readOrSetAside<Value>(
   }
 }
 
-/** Parses the JSON at `key`, which is null when absent. Resolves to undefined if unreadable. */
-export function readStoredJson<Value>(
+/**
+ * Parses the JSON at `key`, which is null when absent. Resolves to undefined if
+ * it cannot be parsed, and rejects if the storage read fails.
+ */
+export async function readStoredJson<Value>(
   key: string,
   schema: z.ZodType<Value>,
   context: PersistenceContext,
 ): Promise<Value | undefined> {
+  const json = (await context.storage.getItem(key)) ?? 'null';
   return readOrSetAside(
     key,
-    async () =>
-      schema.parse(JSON.parse((await context.storage.getItem(key)) ?? 'null')),
+    async () => schema.parse(JSON.parse(json)),
     context,
   );
 }

@@ -8,6 +8,8 @@ const initialState = {
   isServerReachable: true,
   hasStorageFailed: false,
   hasUnreadableState: false,
+  /** Whether the latest read of each archived round failed, by round id. */
+  loadFailures: {} as Record<string, boolean>,
   viewerCounts: {} as Record<string, number>,
 };
 
@@ -24,6 +26,12 @@ export const statusSlice = createSlice({
     },
     storageFailureChanged(state, {payload}: PayloadAction<boolean>) {
       state.hasStorageFailed = payload;
+    },
+    loadFailureChanged(
+      state,
+      {payload}: PayloadAction<{roundId: string; hasFailed: boolean}>,
+    ) {
+      state.loadFailures[payload.roundId] = payload.hasFailed;
     },
     unreadableStateChanged(state, {payload}: PayloadAction<boolean>) {
       state.hasUnreadableState = payload;

@@ -13,6 +13,8 @@ export interface BufferedStorage extends KeyValueStorage {
   protectKey(key: string): void;
   /** Resolves to whether every value written so far is on disk. */
   flush(): Promise<boolean>;
+  /** Resolves once every value written so far is on disk, after any number of retries. */
+  waitUntilSaved(): Promise<void>;
   /** Removes every stored and buffered value. */
   clear(): Promise<void>;
   stop(): void;
@@ -28,6 +30,7 @@ export function createBufferedStorage(
 ): BufferedStorage {
   const unsavedValues = new Map<string, string>();
   const protectedKeys = new Set<string>();
+  const saveListeners: (() => void)[] = [];
   let lastTask: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let hasFailed = false;
@@ -63,7 +66,9 @@ export function createBufferedStorage(
     if (isStopped) {
       return isSaved;
     }
-    if (!isSaved) {
+    if (isSaved) {
+      saveListeners.splice(0).forEach(listener => listener());
+    } else {
       retryTimer = setTimeout(flush, WRITE_RETRY_DELAY_MS);
     }
     if (hasFailed === isSaved) {
@@ -92,6 +97,11 @@ export function createBufferedStorage(
       protectedKeys.add(key);
     },
     flush,
+    async waitUntilSaved() {
+      if (!(await flush())) {
+        await new Promise<void>(resolve => saveListeners.push(resolve));
+      }
+    },
     clear() {
       unsavedValues.clear();
       protectedKeys.clear();

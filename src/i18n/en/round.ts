@@ -213,6 +213,10 @@ export const round = {
     shareAgain: 'Share as a new round',
   },
 
+  loadFailed: {
+    title: 'Couldn’t open this round',
+    message: 'Your phone couldn’t read it just now. Nothing has been erased.',
+  },
   missing: {
     title: 'Round not found',
     message: 'It was deleted by its host, or is no longer on this phone.',

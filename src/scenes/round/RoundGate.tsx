@@ -1,4 +1,5 @@
 import FlagOff from 'lucide-react-native/icons/flag-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type {ReactNode} from 'react';
 
 import {Button} from 'components/Button';
@@ -6,8 +7,9 @@ import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {LoadingState} from 'components/LoadingState';
 import {Screen} from 'components/Screen';
+import {useDataLayer} from 'data/DataContext';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectRoundAvailability} from 'data/redux/rounds';
+import {loadRound, selectRoundAvailability} from 'data/redux/rounds';
 import {RoundProvider} from 'features/scoring/RoundProvider';
 import {translate} from 'i18n';
 
@@ -15,14 +17,28 @@ import {useReturnHome} from './useReturnHome';
 
 function UnavailableRound({roundId}: {roundId: string}) {
   const returnHome = useReturnHome();
-  const isLoading = useAppSelector(
-    state => selectRoundAvailability(state, roundId) === 'loading',
+  const {store, reportError} = useDataLayer();
+  const availability = useAppSelector(state =>
+    selectRoundAvailability(state, roundId),
   );
   return (
     <Screen header={<Header title={translate('common.appName')} />}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
+      {availability === 'loading' && <LoadingState />}
+      {availability === 'loadFailed' && (
+        <EmptyState
+          icon={HardDrive}
+          tone="neutral"
+          title={translate('round.loadFailed.title')}
+          message={translate('round.loadFailed.message')}>
+          <Button
+            label={translate('common.retry')}
+            onPress={() =>
+              store.dispatch(loadRound(roundId)).catch(reportError)
+            }
+          />
+        </EmptyState>
+      )}
+      {availability === 'missing' && (
         <EmptyState
           icon={FlagOff}
           tone="neutral"
@@ -40,7 +56,7 @@ function UnavailableRound({roundId}: {roundId: string}) {
 
 type Props = {roundId: string; children: ReactNode};
 
-/** Provides the round to `children`, or shows that it is loading or gone. */
+/** Provides the round to `children`, or shows that it is loading, unreadable or gone. */
 export function RoundGate({roundId, children}: Props) {
   return (
     <RoundProvider

@@ -3,6 +3,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import * as scorecardGrid from 'components/ScorecardGrid';
 import {selectThemeName} from 'data/redux/preferencesSlice';
 import {selectRoundAvailability} from 'data/redux/rounds';
+import {archivePastRounds} from 'data/redux/rounds/archive';
 import {
   buildChatMessage,
   buildSnapshot,
@@ -11,6 +12,7 @@ import {
   SAM,
 } from 'test/factories';
 import {buildErrorResponse, type FakeApi} from 'test/fakeApi';
+import {createMemoryStorage} from 'test/memoryStorage';
 import {pressButton} from 'test/pressButton';
 import {renderRound, tapKeys} from 'test/roundScene';
 
@@ -32,6 +34,27 @@ it('opens Share from the code', async () => {
   await pressButton(`Share, code ${ROUND_CODE}`);
 
   expect(navigation.getCurrentRoute()?.name).toBe('Share');
+});
+
+it('opens a past round on a retry after its read failed', async () => {
+  const storage = createMemoryStorage();
+  await renderRound(
+    {createdAt: '2020-06-06T14:00:00.000Z'},
+    {
+      storage,
+      async prepare({dispatch}) {
+        await dispatch(archivePastRounds(() => false));
+        jest
+          .spyOn(storage, 'getItem')
+          .mockRejectedValueOnce(new Error('I/O error'));
+      },
+    },
+  );
+  await screen.findByText('Couldn’t open this round');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('tab', {name: 'Scorecard'})).toBeVisible();
 });
 
 describe('a chat message', () => {

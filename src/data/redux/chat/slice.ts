@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {createTransform} from 'redux-persist';
 import {z} from 'zod';
 
@@ -106,6 +106,10 @@ function setErrorCode(
   }
 }
 
+function deleteThread(state: ChatState, {payload}: ChatAction) {
+  delete state.threads[payload.roundId];
+}
+
 const initialState: ChatState = {threads: {}};
 
 export const chatSlice = createSlice({
@@ -166,6 +170,8 @@ export const chatSlice = createSlice({
         thread.lastReadSequence = thread.messages[0].sequence;
       }
     },
+    /** The thread now lives under its archived round's storage key. */
+    threadUnloaded: deleteThread,
     threadRestored(state, {payload}: ChatAction<{thread: ChatThread}>) {
       state.threads[payload.roundId] = payload.thread;
     },
@@ -179,12 +185,7 @@ export const chatSlice = createSlice({
           ]);
         }
       })
-      .addMatcher(
-        isAnyOf(roundActions.roundRemoved, roundActions.roundUnloaded),
-        (state, {payload}) => {
-          delete state.threads[payload.roundId];
-        },
-      ),
+      .addCase(roundActions.roundRemoved, deleteThread),
 });
 
 export const chatActions = chatSlice.actions;

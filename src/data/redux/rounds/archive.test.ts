@@ -79,6 +79,19 @@ it('opens an archived round whole, with its chat, after a relaunch', async () =>
   expect(selectPastRounds(getState())).toHaveLength(1);
 });
 
+it('still lists an archived round whose read failed', async () => {
+  const phone = await startPhone();
+  await phone.archiveRounds();
+  jest
+    .spyOn(phone.storage, 'getItem')
+    .mockRejectedValue(new Error('I/O error'));
+
+  phone.retainRound(ROUND_ID);
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(selectPastRounds(phone.getState())).toMatchObject([{id: ROUND_ID}]);
+});
+
 it('archives a past round when its last screen closes', async () => {
   const phone = await startPhone();
   const [releaseFirst, releaseSecond] = [

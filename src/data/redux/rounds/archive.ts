@@ -6,6 +6,7 @@ import {z} from 'zod';
 import {chatActions, chatThreadSchema, trimThread} from '../chat/slice';
 import {selectServerTimeMs} from '../clockSlice';
 import {readStoredJson} from '../persistence';
+import {statusActions} from '../statusSlice';
 import type {AppThunk, RootState} from '../store';
 import {roundArchived} from './archiveSlice';
 import {toStoredRound} from './record';
@@ -41,6 +42,20 @@ function isPast(state: RootState, record: RoundRecord, timeMs: number) {
     : timeMs - Date.parse(cardUpdatedAt ?? createdAt) > ABANDONED_AGE_MS;
 }
 
+/** The chat goes last: a round that outlived it on disk would be archived again without it. */
+function unloadRounds(roundIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {flushState}) => {
+    roundIds.forEach(roundId =>
+      dispatch(roundActions.roundUnloaded({roundId})),
+    );
+    if (await flushState()) {
+      roundIds
+        .filter(roundId => !selectRoundRecord(getState(), roundId))
+        .forEach(roundId => dispatch(chatActions.threadUnloaded({roundId})));
+    }
+  };
+}
+
 /** Moves out the past rounds that have nothing left to send and are not in use. */
 export function archivePastRounds(
   isInUse: (roundId: string) => boolean,
@@ -72,19 +87,19 @@ export function archivePastRounds(
     if (!(await flushState())) {
       return;
     }
-    for (const record of records) {
-      const roundId = record.round.id;
-      if (
-        selectRoundRecord(getState(), roundId) === record &&
-        !isInUse(roundId)
-      ) {
-        dispatch(roundActions.roundUnloaded({roundId}));
-      }
-    }
+    const unchangedIds = records
+      .filter(
+        record => selectRoundRecord(getState(), record.round.id) === record,
+      )
+      .map(record => record.round.id);
+    await dispatch(unloadRounds(unchangedIds.filter(id => !isInUse(id))));
   };
 }
 
-/** Loads an archived round. Does nothing for a round that is loaded or unknown. */
+/**
+ * Loads an archived round. Does nothing for a round that is loaded or unknown.
+ * If the storage read fails, it rejects and the round stays listed.
+ */
 export function loadRound(roundId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     const isArchivedOnly = () =>
@@ -93,11 +108,15 @@ export function loadRound(roundId: string): AppThunk<Promise<void>> {
     if (!isArchivedOnly()) {
       return;
     }
+    dispatch(statusActions.loadFailureChanged({roundId, hasFailed: false}));
     const archived = await readStoredJson(
       getArchiveKey(roundId),
       archivedRoundSchema,
       context,
-    );
+    ).catch((error: unknown) => {
+      dispatch(statusActions.loadFailureChanged({roundId, hasFailed: true}));
+      throw error;
+    });
     if (!isArchivedOnly()) {
       return;
     }

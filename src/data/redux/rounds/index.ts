@@ -1,6 +1,6 @@
 import {roundActions} from './slice';
 
-export {removeRound} from './archive';
+export {loadRound, removeRound} from './archive';
 export * from './hooks';
 export {
   fetchSnapshot,
@@ -12,6 +12,7 @@ export {
   watchRound,
 } from './requests';
 export * from './selectors';
+export {shareAsNewRound} from './shareAsNewRound';
 export type {RoundSummary} from './summary';
 export type {
   Notice,

@@ -53,16 +53,22 @@ export function selectMatchResult(
   return input && evaluateOnce(input);
 }
 
-/** `loading`: a past round is being read from storage. `missing`: deleted or left. */
+/**
+ * `loading`: a past round is being read from storage. `loadFailed`: that read
+ * failed. `missing`: deleted or left.
+ */
 export function selectRoundAvailability(
   state: RootState,
   roundId: string,
-): 'ready' | 'loading' | 'missing' {
+): 'ready' | 'loading' | 'loadFailed' | 'missing' {
   const record = selectRoundRecord(state, roundId);
   if (record) {
     return isBeingDeleted(record) ? 'missing' : 'ready';
   }
-  return roundId in state.archive.summaries ? 'loading' : 'missing';
+  if (!(roundId in state.archive.summaries)) {
+    return 'missing';
+  }
+  return state.status.loadFailures[roundId] ? 'loadFailed' : 'loading';
 }
 
 export function selectSyncStatus(

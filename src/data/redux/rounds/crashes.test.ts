@@ -1,0 +1,127 @@
+// A change that spans storage keys must lose nothing, whichever write is its last.
+
+import {createTestDataLayer} from 'test/createTestDataLayer';
+import {buildChatMessage, buildSnapshot, ROUND_ID} from 'test/factories';
+import {createFakeFiles} from 'test/fakeFiles';
+import {createMemoryStorage, type MemoryStorage} from 'test/memoryStorage';
+import {queueClip} from 'test/momentFactories';
+
+import {selectActiveRounds, selectRound, shareAsNewRound} from '.';
+import {selectChatItems, sendMessage} from '../chat';
+import {chatActions} from '../chat/slice';
+import {selectMomentUploads} from '../momentUploadsSlice';
+import {archivePastRounds, loadRound} from './archive';
+
+const PAST_ROUND = buildSnapshot({
+  status: 'finished',
+  finishedAt: '2020-06-06T14:00:00.000Z',
+  holeWinners: 'A'.repeat(18),
+});
+
+async function startPhone(round = buildSnapshot()) {
+  const storage = createMemoryStorage();
+  return {...(await createTestDataLayer({storage, rounds: [round]})), storage};
+}
+
+function runTimers() {
+  return jest.advanceTimersByTimeAsync(1000);
+}
+
+/** Runs `change`, and launches the app on a copy of `storage` as each of its writes left it. */
+async function launchAfterEachWrite(
+  storage: MemoryStorage,
+  change: () => unknown,
+) {
+  await runTimers();
+  const copies: MemoryStorage[] = [];
+  const {setItem} = storage;
+  storage.setItem = async (key, value) => {
+    await setItem(key, value);
+    copies.push(createMemoryStorage(Object.fromEntries(storage.values)));
+  };
+  change();
+  await runTimers();
+  expect(copies.length).toBeGreaterThan(1);
+  return Promise.all(copies.map(copy => createTestDataLayer({storage: copy})));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('keeps the chat of a round that is being archived', async () => {
+  const {dispatch, storage} = await startPhone(PAST_ROUND);
+  const message = buildChatMessage();
+  dispatch(chatActions.messageReceived({roundId: ROUND_ID, message}));
+
+  const launches = await launchAfterEachWrite(storage, () =>
+    dispatch(archivePastRounds(() => false)),
+  );
+
+  for (const launch of launches) {
+    await launch.dispatch(archivePastRounds(() => false));
+    await launch.dispatch(loadRound(ROUND_ID));
+    expect(selectChatItems(launch.getState(), ROUND_ID)).toHaveLength(1);
+  }
+});
+
+describe('a round that is shared again', () => {
+  it('keeps its unsent message in a listed round', async () => {
+    const {dispatch, storage} = await startPhone();
+    dispatch(sendMessage(ROUND_ID, {authorName: 'Alex', text: 'Fore'}));
+
+    const launches = await launchAfterEachWrite(storage, () =>
+      dispatch(shareAsNewRound(ROUND_ID)),
+    );
+
+    for (const {getState} of launches) {
+      const items = selectActiveRounds(getState()).flatMap(({id}) =>
+        selectChatItems(getState(), id),
+      );
+      expect(items).toContainEqual(expect.objectContaining({text: 'Fore'}));
+    }
+  });
+
+  it('keeps its queued clip in a listed round', async () => {
+    const phone = await startPhone();
+    queueClip(phone, createFakeFiles());
+
+    const launches = await launchAfterEachWrite(phone.storage, () =>
+      phone.dispatch(shareAsNewRound(ROUND_ID)),
+    );
+
+    for (const {getState} of launches) {
+      expect(selectActiveRounds(getState()).map(({id}) => id)).toContain(
+        selectMomentUploads(getState())[0]?.roundId,
+      );
+    }
+  });
+
+  async function shareArchivedRoundWithFullStorage() {
+    const phone = await startPhone(PAST_ROUND);
+    await phone.dispatch(archivePastRounds(() => false));
+    await runTimers();
+    phone.storage.isFull = true;
+    await phone.dispatch(loadRound(ROUND_ID));
+    phone.dispatch(shareAsNewRound(ROUND_ID));
+    await runTimers();
+    return phone;
+  }
+
+  it('stays on disk while its copy cannot be saved', async () => {
+    const {storage, stop} = await shareArchivedRoundWithFullStorage();
+    stop();
+
+    const {dispatch, getState} = await createTestDataLayer({storage});
+    await dispatch(loadRound(ROUND_ID));
+
+    expect(selectRound(getState(), ROUND_ID)?.scores).toHaveLength(36);
+  });
+
+  it('is removed once its copy is saved', async () => {
+    const {storage} = await shareArchivedRoundWithFullStorage();
+
+    storage.isFull = false;
+    await jest.advanceTimersByTimeAsync(6000);
+
+    expect([...storage.values].join()).not.toContain(ROUND_ID);
+  });
+});
