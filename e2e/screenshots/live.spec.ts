@@ -108,6 +108,24 @@ test('Go Live through a phone call and a long outage', async ({openPhone}) => {
   await captureScreen(host, 'go-live-timed-out');
 });
 
+test('Go Live when the round is gone from the server', async ({openPhone}) => {
+  const host = await openPhone(CAMERA_PERMISSIONS);
+  await installDrawnCamera(host);
+  const code = await setUpStreamingRound(host);
+  await getButton(host, 'Go Live').click();
+
+  await host.route(`**/rounds/${code}`, route =>
+    route.fulfill({
+      status: 404,
+      json: {code: 'round_not_found', message: 'Round not found'},
+    }),
+  );
+  await host.context().setOffline(true);
+  await host.context().setOffline(false);
+
+  await captureWhenShown(host, 'Sharing is paused', 'go-live-paused');
+});
+
 test('Go Live without permission', async ({openPhone}) => {
   const host = await openPhone({permissions: []});
   await setUpStreamingRound(host);
