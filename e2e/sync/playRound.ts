@@ -5,6 +5,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 
 import type {RoundScore} from 'data/api/types';
 import {sendMessage} from 'data/redux/chat/thunks';
+import {selectRoundRecord} from 'data/redux/rounds/selectors';
 import {
   addPress,
   cancelPress,
@@ -56,12 +57,35 @@ export type Entry = {
 export type PlayedRound = {
   entries: Entry[];
   messageTexts: string[];
-  /** The operation ids and message texts that were not yet on disk at a crash. */
-  unsavedValues: Set<string>;
+  /** The operation ids and message texts that only a crashed app's memory held. */
+  unsavedValues: string[];
 };
 
 export function skewClock(phone: Phone, random: Random) {
   phone.clock.skewMs = random.getInteger(-MAX_SKEW_MS, MAX_SKEW_MS);
+}
+
+export function isRefusalShown({phone, score}: Entry, roundId: string) {
+  return phone
+    .getNotices(roundId)
+    .some(
+      notice => notice.kind === 'refused' && notice.holes.includes(score.hole),
+    );
+}
+
+/** Lists the pending or refused operation ids and the pending message texts that the disk lacks. */
+function listUnsavedValues(phone: Phone, roundId: string, entries: Entry[]) {
+  const state = phone.getState();
+  const operations = selectRoundRecord(state, roundId)?.outbox ?? [];
+  const messages = state.chat.threads[roundId]?.outgoing ?? [];
+  const refusedEntries = entries.filter(
+    entry => entry.phone === phone && isRefusalShown(entry, roundId),
+  );
+  return [
+    ...operations.map(({id}) => id),
+    ...refusedEntries.map(({score}) => score.operationId),
+    ...messages.map(({text}) => text),
+  ].filter(value => !phone.disk.hasWritten(value));
 }
 
 export async function playRound(
@@ -69,8 +93,8 @@ export async function playRound(
   random: Random,
 ): Promise<PlayedRound> {
   const entries: Entry[] = [];
-  const messages: {phone: Phone; text: string}[] = [];
-  const unsavedValues = new Set<string>();
+  const messageTexts: string[] = [];
+  const unsavedValues: string[] = [];
   const isActive = () => host.getRound(roundId)?.status === 'active';
   const pickPress = () => ({
     parentKey: random.pickItem(['front', 'total']),
@@ -95,10 +119,11 @@ export async function playRound(
       }
     },
     chat() {
-      const phone = random.pickItem(phones);
       const text = randomUUID();
-      messages.push({phone, text});
-      phone.dispatch(sendMessage(roundId, {authorName: 'Riley', text}));
+      messageTexts.push(text);
+      random
+        .pickItem(phones)
+        .dispatch(sendMessage(roundId, {authorName: 'Riley', text}));
     },
     press: () => isActive() && host.dispatch(addPress(roundId, pickPress())),
     cancelPress: () =>
@@ -120,16 +145,7 @@ export async function playRound(
     crash() {
       const phone = random.pickItem(phones);
       phone.quit();
-      [
-        ...entries
-          .filter(entry => entry.phone === phone)
-          .map(({score}) => score.operationId),
-        ...messages
-          .filter(message => message.phone === phone)
-          .map(({text}) => text),
-      ]
-        .filter(value => !phone.disk.hasWritten(value))
-        .forEach(value => unsavedValues.add(value));
+      unsavedValues.push(...listUnsavedValues(phone, roundId, entries));
       return phone.launch();
     },
     changeClock: () => skewClock(random.pickItem(phones), random),
@@ -142,5 +158,5 @@ export async function playRound(
     await steps[random.pickWeighted(STEP_WEIGHTS)]();
     await delay(random.getInteger(0, MAX_STEP_DELAY_MS));
   }
-  return {entries, messageTexts: messages.map(({text}) => text), unsavedValues};
+  return {entries, messageTexts, unsavedValues};
 }
