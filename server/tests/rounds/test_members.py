@@ -93,7 +93,7 @@ async def test_host_sees_who_has_joined(host, viewer, player, golf_round):
 
 
 @pytest.mark.usefixtures("viewer", "player")
-async def test_full_member_list_leaves_out_viewers_first(host, golf_round, monkeypatch):
+async def test_full_member_list_omits_viewers_first(host, golf_round, monkeypatch):
     monkeypatch.setattr("twodown.rounds.members.MAX_LISTED_MEMBER_COUNT", 2)
 
     members = read_json(await host.get(f"/rounds/{golf_round['id']}/members"))["members"]
