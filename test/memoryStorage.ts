@@ -15,11 +15,11 @@ export function createMemoryStorage(
     values,
     isFull: false,
     getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
+    async setMany(entries) {
       if (storage.isFull) {
         throw new Error('database or disk is full');
       }
-      values.set(key, value);
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
     async removeItem(key) {
       values.delete(key);

@@ -16,10 +16,10 @@ export function createDisk() {
     /** Opens the storage for one process. `signal` discards its unfinished write. */
     openStorage: (signal: AbortSignal): KeyValueStorage => ({
       ...storage,
-      async setItem(key, value) {
+      async setMany(entries) {
         await delay(disk.writeDelayMs, undefined, {signal});
-        await storage.setItem(key, value);
-        writtenValues.push(value);
+        await storage.setMany(entries);
+        writtenValues.push(...Object.values(entries));
       },
     }),
   };

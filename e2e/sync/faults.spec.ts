@@ -1,8 +1,12 @@
 import {expect} from '@playwright/test';
 
 import {selectMatchResult, selectSyncStatus} from 'data/redux/rounds/selectors';
-import {shareAsNewRound} from 'data/redux/rounds/shareAsNewRound';
-import {deleteRound, finishRound, setScore} from 'data/redux/rounds/writes';
+import {
+  deleteRound,
+  finishRound,
+  setScore,
+  shareAsNewRound,
+} from 'data/redux/rounds/writes';
 import {selectIsOffline} from 'data/redux/statusSlice';
 import {ALEX} from 'test/factories';
 

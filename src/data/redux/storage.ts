@@ -3,18 +3,22 @@ const WRITE_RETRY_DELAY_MS = 5_000;
 /** The part of async-storage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
+  /** Writes all of `entries` in one transaction. */
+  setMany(entries: Record<string, string>): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }
 
-export interface BufferedStorage extends KeyValueStorage {
+export interface BufferedStorage {
+  getItem(key: string): Promise<string | null>;
+  /** Values that are set in the same task reach the disk together or not at all. */
+  setItem(key: string, value: string): Promise<void>;
+  /** Takes effect on disk only after every earlier write. */
+  removeItem(key: string): Promise<void>;
   /** Refuses writes to `key`, whose value could be neither read nor set aside. */
   protectKey(key: string): void;
   /** Resolves to whether every value written so far is on disk. */
   flush(): Promise<boolean>;
-  /** Resolves once every value written so far is on disk, after any number of retries. */
-  waitUntilSaved(): Promise<void>;
   /** Removes every stored and buffered value. */
   clear(): Promise<void>;
   stop(): void;
@@ -29,8 +33,8 @@ export function createBufferedStorage(
   onFailureChange: (hasFailed: boolean) => void,
 ): BufferedStorage {
   const unsavedValues = new Map<string, string>();
+  const keysToRemove = new Set<string>();
   const protectedKeys = new Set<string>();
-  const saveListeners: (() => void)[] = [];
   let lastTask: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let hasFailed = false;
@@ -42,33 +46,35 @@ export function createBufferedStorage(
     return result;
   }
 
-  async function writeValue(key: string, value: string): Promise<boolean> {
-    if (isStopped || protectedKeys.has(key)) {
-      return false;
+  /** Resolves to whether every buffered change was applied. */
+  async function applyChanges(): Promise<boolean> {
+    const entries = [...unsavedValues].filter(
+      ([key]) => !protectedKeys.has(key),
+    );
+    const isComplete = entries.length === unsavedValues.size;
+    const removedKeys = isComplete ? [...keysToRemove] : [];
+    if (entries.length > 0) {
+      await storage.setMany(Object.fromEntries(entries));
     }
-    try {
-      await storage.setItem(key, value);
-    } catch {
-      return false;
+    for (const [key, value] of entries) {
+      if (unsavedValues.get(key) === value) {
+        unsavedValues.delete(key);
+      }
     }
-    if (unsavedValues.get(key) === value) {
-      unsavedValues.delete(key);
+    for (const key of removedKeys) {
+      await storage.removeItem(key);
+      keysToRemove.delete(key);
     }
-    return true;
+    return isComplete;
   }
 
-  async function writeUnsavedValues(): Promise<boolean> {
-    let isSaved = true;
-    for (const [key, value] of [...unsavedValues]) {
-      isSaved = (await writeValue(key, value)) && isSaved;
-    }
+  async function saveChanges(): Promise<boolean> {
+    const isSaved = !isStopped && (await applyChanges().catch(() => false));
     clearTimeout(retryTimer);
     if (isStopped) {
       return isSaved;
     }
-    if (isSaved) {
-      saveListeners.splice(0).forEach(listener => listener());
-    } else {
+    if (!isSaved) {
       retryTimer = setTimeout(flush, WRITE_RETRY_DELAY_MS);
     }
     if (hasFailed === isSaved) {
@@ -79,29 +85,28 @@ export function createBufferedStorage(
   }
 
   function flush() {
-    return runInOrder(writeUnsavedValues);
+    return runInOrder(saveChanges);
   }
 
   return {
-    getItem: async key => unsavedValues.get(key) ?? storage.getItem(key),
+    getItem: async key =>
+      keysToRemove.has(key)
+        ? null
+        : (unsavedValues.get(key) ?? storage.getItem(key)),
     async setItem(key, value) {
+      keysToRemove.delete(key);
       unsavedValues.set(key, value);
       await flush();
     },
-    removeItem(key) {
+    async removeItem(key) {
       unsavedValues.delete(key);
-      return runInOrder(() => storage.removeItem(key));
+      keysToRemove.add(key);
+      await flush();
     },
-    getAllKeys: () => storage.getAllKeys(),
     protectKey(key) {
       protectedKeys.add(key);
     },
     flush,
-    async waitUntilSaved() {
-      if (!(await flush())) {
-        await new Promise<void>(resolve => saveListeners.push(resolve));
-      }
-    },
     clear() {
       unsavedValues.clear();
       protectedKeys.clear();

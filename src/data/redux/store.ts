@@ -28,7 +28,7 @@ export interface ThunkContext extends PersistenceContext {
   queryClient: QueryClient;
   /** The phone's clock, uncorrected. */
   getTimeMs(): number;
-  /** Writes the state out now, and resolves to whether it is on disk. */
+  /** Writes every changed slice now, in one transaction, and resolves to whether it is on disk. */
   flushState(): Promise<boolean>;
   reportError(error: unknown): void;
 }

@@ -109,7 +109,6 @@ describe('sending', () => {
     phone.dispatch(sendMessage(ROUND_ID, DRAFT));
 
     const newRoundId = phone.dispatch(shareAsNewRound(ROUND_ID));
-    await jest.advanceTimersByTimeAsync(10);
 
     expect(selectChatItems(phone.getState(), newRoundId)).toMatchObject([
       {text: 'Fore', status: 'pending'},

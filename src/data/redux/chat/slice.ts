@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {createTransform} from 'redux-persist';
 import {z} from 'zod';
 
@@ -106,10 +106,6 @@ function setErrorCode(
   }
 }
 
-function deleteThread(state: ChatState, {payload}: ChatAction) {
-  delete state.threads[payload.roundId];
-}
-
 const initialState: ChatState = {threads: {}};
 
 export const chatSlice = createSlice({
@@ -170,8 +166,6 @@ export const chatSlice = createSlice({
         thread.lastReadSequence = thread.messages[0].sequence;
       }
     },
-    /** The thread now lives under its archived round's storage key. */
-    threadUnloaded: deleteThread,
     threadRestored(state, {payload}: ChatAction<{thread: ChatThread}>) {
       state.threads[payload.roundId] = payload.thread;
     },
@@ -185,7 +179,12 @@ export const chatSlice = createSlice({
           ]);
         }
       })
-      .addCase(roundActions.roundRemoved, deleteThread),
+      .addMatcher(
+        isAnyOf(roundActions.roundRemoved, roundActions.roundUnloaded),
+        (state, {payload}) => {
+          delete state.threads[payload.roundId];
+        },
+      ),
 });
 
 export const chatActions = chatSlice.actions;

@@ -4,6 +4,7 @@ import {
   buildRoundScore,
   buildSnapshot,
   buildUuid,
+  ROUND_CODE,
   ROUND_ID,
 } from 'test/factories';
 import {createMemoryStorage} from 'test/memoryStorage';
@@ -16,6 +17,7 @@ import {
   selectRound,
   selectRoundAvailability,
   setScore,
+  watchRound,
 } from '.';
 import {selectChatItems} from '../chat';
 import {chatActions} from '../chat/slice';
@@ -92,6 +94,19 @@ it('still lists an archived round whose read failed', async () => {
   expect(selectPastRounds(phone.getState())).toMatchObject([{id: ROUND_ID}]);
 });
 
+it("opens a link from the server's copy when the archived round's read fails", async () => {
+  const phone = await startPhone();
+  await phone.archiveRounds();
+  jest
+    .spyOn(phone.storage, 'getItem')
+    .mockRejectedValue(new Error('I/O error'));
+  phone.fakeApi.on('GET /rounds/:code', () => buildPastRound());
+
+  await phone.dispatch(watchRound(ROUND_CODE));
+
+  expect(phone.getAvailability()).toBe('ready');
+});
+
 it('archives a past round when its last screen closes', async () => {
   const phone = await startPhone();
   const [releaseFirst, releaseSecond] = [
@@ -155,10 +170,12 @@ it('writes as many bytes for a score with 500 past rounds as with none', async (
     const phone = await startPhone([buildSnapshot(), ...pastRounds]);
     await phone.archiveRounds();
     await phone.flushState();
-    const setItem = jest.spyOn(phone.storage, 'setItem');
+    const setMany = jest.spyOn(phone.storage, 'setMany');
     phone.dispatch(setScore(ROUND_ID, buildRoundScore()));
     await phone.flushState();
-    return setItem.mock.calls.map(([, value]) => value.length);
+    return setMany.mock.calls.map(
+      ([entries]) => JSON.stringify(entries).length,
+    );
   }
 
   expect(await measureScoreWrite(500)).toEqual(await measureScoreWrite(0));

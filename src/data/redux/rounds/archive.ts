@@ -42,20 +42,6 @@ function isPast(state: RootState, record: RoundRecord, timeMs: number) {
     : timeMs - Date.parse(cardUpdatedAt ?? createdAt) > ABANDONED_AGE_MS;
 }
 
-/** The chat goes last: a round that outlived it on disk would be archived again without it. */
-function unloadRounds(roundIds: string[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {flushState}) => {
-    roundIds.forEach(roundId =>
-      dispatch(roundActions.roundUnloaded({roundId})),
-    );
-    if (await flushState()) {
-      roundIds
-        .filter(roundId => !selectRoundRecord(getState(), roundId))
-        .forEach(roundId => dispatch(chatActions.threadUnloaded({roundId})));
-    }
-  };
-}
-
 /** Moves out the past rounds that have nothing left to send and are not in use. */
 export function archivePastRounds(
   isInUse: (roundId: string) => boolean,
@@ -87,12 +73,17 @@ export function archivePastRounds(
     if (!(await flushState())) {
       return;
     }
-    const unchangedIds = records
-      .filter(
-        record => selectRoundRecord(getState(), record.round.id) === record,
-      )
-      .map(record => record.round.id);
-    await dispatch(unloadRounds(unchangedIds.filter(id => !isInUse(id))));
+    for (const record of records) {
+      const roundId = record.round.id;
+      if (
+        selectRoundRecord(getState(), roundId) === record &&
+        !isInUse(roundId)
+      ) {
+        dispatch(roundActions.roundUnloaded({roundId}));
+      }
+    }
+    // One write: a round that outlived its chat on disk would be archived again without it.
+    await flushState();
   };
 }
 
@@ -135,7 +126,7 @@ export function loadRound(roundId: string): AppThunk<Promise<void>> {
 export function removeRound(roundId: string): AppThunk {
   return (dispatch, _getState, {storage, flushState, reportError}) => {
     dispatch(roundActions.roundRemoved({roundId}));
-    // The stored summary goes first, so that it never lists a missing round.
+    // The slices go first, so that the stored summary never lists a missing round.
     flushState()
       .then(() => storage.removeItem(getArchiveKey(roundId)))
       .catch(reportError);

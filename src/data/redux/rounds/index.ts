@@ -12,7 +12,6 @@ export {
   watchRound,
 } from './requests';
 export * from './selectors';
-export {shareAsNewRound} from './shareAsNewRound';
 export type {RoundSummary} from './summary';
 export type {
   Notice,

@@ -116,8 +116,9 @@ export function refreshRound(roundId: string): AppThunk<Promise<void>> {
 function storeSnapshot(
   snapshot: RoundSnapshot,
 ): AppThunk<Promise<RoundSnapshot>> {
-  return async dispatch => {
-    await dispatch(loadRound(snapshot.id));
+  return async (dispatch, _getState, {reportError}) => {
+    // The snapshot replaces an archived copy that cannot be read.
+    await dispatch(loadRound(snapshot.id)).catch(reportError);
     dispatch(roundActions.roundAdded(snapshot));
     dispatch(receiveSnapshot(snapshot));
     return snapshot;

@@ -7,7 +7,9 @@ import {buildFinishRequest} from 'data/api/finishRequest';
 import {findScore} from 'data/sync/snapshot';
 import type {EarlyEnd, ManualPress, Score} from 'domain/nassau';
 
+import {chatActions} from '../chat/slice';
 import {selectServerTimeMs} from '../clockSlice';
+import {momentUploadActions} from '../momentUploadsSlice';
 import type {AppThunk} from '../store';
 import {loadRound, removeRound} from './archive';
 import {getEngineInput} from './record';
@@ -108,4 +110,40 @@ export function deleteRound(roundId: string): AppThunk<Promise<void>> {
 /** Sends a paused round's writes again, for when the server has been restored. */
 export function resumeRound(roundId: string) {
   return roundActions.pauseChanged({roundId, isPaused: false});
+}
+
+/** Replaces a paused round with a copy under a new id and code. Returns the new id. */
+export function shareAsNewRound(roundId: string): AppThunk<string> {
+  return (dispatch, getState) => {
+    const round = selectRound(getState(), roundId);
+    if (!round) {
+      throw new Error(`Round ${roundId} is not loaded`);
+    }
+    const {scores, manualPresses, ...terms} = getEngineInput(round);
+    const newRoundId = dispatch(
+      createRound({
+        ...terms,
+        courseName: round.courseName,
+        format: round.format,
+        currency: round.currency,
+        playersMayScore: round.playersMayScore,
+        joinRole: round.joinRole,
+        createdAt: round.createdAt,
+        players: round.players.map(({isClaimed: _, ...player}) => player),
+        hostName: round.membership?.displayName,
+        hostPlayerId: round.membership?.playerId,
+      }),
+    );
+    manualPresses.forEach(press => dispatch(addPress(newRoundId, press)));
+    scores.forEach(score => dispatch(setScore(newRoundId, score)));
+    if (round.settlement) {
+      dispatch(finishRound(newRoundId, round.settlement.earlyEnd));
+    }
+    for (const message of getState().chat.threads[roundId]?.outgoing ?? []) {
+      dispatch(chatActions.messageQueued({roundId: newRoundId, message}));
+    }
+    dispatch(momentUploadActions.uploadsMoved({roundId, newRoundId}));
+    dispatch(removeRound(roundId));
+    return newRoundId;
+  };
 }
