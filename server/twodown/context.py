@@ -118,6 +118,19 @@ async def limit_refetch_concurrency(connection: HTTPConnection) -> AsyncIterator
 LimitedConcurrency = Depends(limit_refetch_concurrency, scope="function")
 
 
+@asynccontextmanager
+async def open_standalone_context(
+    settings: Settings, integrations: Integrations, celery: Celery
+) -> AsyncIterator[Context]:
+    """Yield a context on connections of its own, which close on exit."""
+    resources = Resources(settings, integrations, celery)
+    try:
+        async with resources.open_context() as context:
+            yield context
+    finally:
+        await resources.close()
+
+
 def run_in_context(
     task: "Task[..., None]", handler: Callable[[Context], Awaitable[object]]
 ) -> None:
@@ -125,13 +138,9 @@ def run_in_context(
 
     async def run_handler() -> None:
         configuration = task.app.conf
-        resources = Resources(
+        async with open_standalone_context(
             configuration["twodown_settings"], configuration["twodown_integrations"], task.app
-        )
-        try:
-            async with resources.open_context() as context:
-                await handler(context)
-        finally:
-            await resources.close()
+        ) as context:
+            await handler(context)
 
     asyncio.run(run_handler())

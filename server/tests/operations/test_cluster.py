@@ -30,7 +30,7 @@ from tests.operations.cluster import create_scheduler, run_cluster
 from tests.servers import open_socket, receive_event, wait_until
 from twodown.billing.schemas import PurchaseCreate
 from twodown.billing.service import register_purchase
-from twodown.context import Resources
+from twodown.context import open_standalone_context
 from twodown.moments.storage import VIDEO_NAME
 from twodown.task_queue import create_celery
 
@@ -59,11 +59,10 @@ async def host(cluster):
 @pytest.fixture
 async def subscribed_host(cluster, host, integrations):
     """The cluster's APIs have no store, so this process registers the purchase."""
-    resources = Resources(cluster.settings, integrations, create_celery(cluster.settings))
-    async with resources.open_context() as context:
+    settings = cluster.settings
+    async with open_standalone_context(settings, integrations, create_celery(settings)) as context:
         purchase = PurchaseCreate(**build_fake_purchase())
         await register_purchase(context, UUID(host.device_id), purchase)
-    await resources.close()
     return host
 
 

@@ -24,7 +24,7 @@ from tests.factories import read_json
 from tests.mail import receive_mail
 from twodown.app import create_app
 from twodown.chat.reports import SEND_REPORTS_TASK
-from twodown.context import Resources
+from twodown.context import open_standalone_context
 from twodown.models import Base
 from twodown.task_queue import create_celery
 
@@ -85,14 +85,11 @@ def test_every_stored_table_has_rows(stored_row_counts):
 
 
 async def test_every_stored_row_loads_into_its_model(settings, integrations, stored_row_counts):
-    resources = Resources(settings, integrations, create_celery(settings))
-
-    async with resources.open_context() as context:
+    async with open_standalone_context(settings, integrations, create_celery(settings)) as context:
         loaded_row_counts = {
             mapper.local_table.name: len((await context.session.scalars(select(mapper))).all())
             for mapper in Base.registry.mappers
         }
-    await resources.close()
 
     assert select_fields(loaded_row_counts, stored_row_counts) == stored_row_counts
 

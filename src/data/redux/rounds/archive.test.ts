@@ -45,6 +45,15 @@ async function startPhone(rounds = [buildPastRound()]) {
   };
 }
 
+async function archiveRoundAndFailReads() {
+  const phone = await startPhone();
+  await phone.archiveRounds();
+  jest
+    .spyOn(phone.storage, 'getItem')
+    .mockRejectedValue(new Error('I/O error'));
+  return phone;
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 it('lists an archived round without loading it', async () => {
@@ -82,11 +91,7 @@ it('opens an archived round whole, with its chat, after a relaunch', async () =>
 });
 
 it('still lists an archived round whose read failed', async () => {
-  const phone = await startPhone();
-  await phone.archiveRounds();
-  jest
-    .spyOn(phone.storage, 'getItem')
-    .mockRejectedValue(new Error('I/O error'));
+  const phone = await archiveRoundAndFailReads();
 
   phone.retainRound(ROUND_ID);
   await jest.advanceTimersByTimeAsync(10);
@@ -95,11 +100,7 @@ it('still lists an archived round whose read failed', async () => {
 });
 
 it("opens a link from the server's copy when the archived round's read fails", async () => {
-  const phone = await startPhone();
-  await phone.archiveRounds();
-  jest
-    .spyOn(phone.storage, 'getItem')
-    .mockRejectedValue(new Error('I/O error'));
+  const phone = await archiveRoundAndFailReads();
   phone.fakeApi.on('GET /rounds/:code', () => buildPastRound());
 
   await phone.dispatch(watchRound(ROUND_CODE));
